@@ -1,0 +1,6 @@
+import type { LocalFile } from './fileStore';
+
+export interface Printer {
+  /** Renders `html` to a temporary A4 PDF called `name`. Images must be inline data URIs. */
+  printToPdf(html: string, name: string): Promise<LocalFile>;
+}

@@ -1,0 +1,5 @@
+import type { LocalFile } from './fileStore';
+
+export interface ShareSheet {
+  shareFile(file: Omit<LocalFile, 'sizeBytes'>): Promise<void>;
+}
