@@ -1,0 +1,64 @@
+import { getDecimalSeparator, parseTypedNumber } from './numbers';
+
+describe.each(['.', ','])('parseTypedNumber with the decimal separator "%s"', (separator) => {
+  it.each([
+    ['12.50', '12.50'],
+    ['12,50', '12.50'],
+    ['0', '0'],
+    [' 42 ', '42'],
+    ['007', '7'],
+    ['.5', '0.5'],
+    ['12,', '12'],
+    ['-3,5', '-3.5'],
+    ['−3.5', '-3.5'],
+    ['+3', '3'],
+    ['-0.00', '0.00'],
+    ['1,2345', '1.2345'],
+    ['999999999999999.999999', '999999999999999.999999'],
+  ])('parses %p as %p', (text, expected) => {
+    expect(parseTypedNumber(text, separator)).toEqual({ value: expected });
+  });
+
+  it.each([
+    ['1,234.50', '1234.50'],
+    ['1.234,50', '1234.50'],
+    ['1,234.567', '1234.567'],
+    ['1,234,567', '1234567'],
+    ['1.234.567', '1234567'],
+    ['1 234,50', '1234.50'],
+    ['1\u202f234', '1234'],
+    ["1'234.50", '1234.50'],
+    ['1,23,456.78', '123456.78'],
+  ])('removes the unambiguous grouping of %p', (text, expected) => {
+    expect(parseTypedNumber(text, separator)).toEqual({ value: expected });
+  });
+
+  it.each(['', '-', '.', 'abc', '1e5', 'NaN', '1.2.3', '1,234,56', '12,34.5', '1 2', '--1', '$5'])(
+    'refuses %p',
+    (text) => {
+      expect(parseTypedNumber(text, separator)).toEqual({ error: 'invalid_number' });
+    },
+  );
+
+  it.each(['1000000000000000', '0.1234567'])('refuses the digit count of %p', (text) => {
+    expect(parseTypedNumber(text, separator)).toEqual({ error: 'number_too_long' });
+  });
+});
+
+describe('a single separator before exactly three digits', () => {
+  it.each([
+    ['en-US', '1.005'],
+    ['vi-VN', '1,005'],
+  ])('is decimal in %s for %p', (locale, text) => {
+    expect(parseTypedNumber(text, getDecimalSeparator(locale))).toEqual({ value: '1.005' });
+  });
+
+  it.each([
+    ['en-US', '1,234'],
+    ['vi-VN', '1.234'],
+  ])('is ambiguous in %s for %p', (locale, text) => {
+    expect(parseTypedNumber(text, getDecimalSeparator(locale))).toEqual({
+      error: 'ambiguous_number',
+    });
+  });
+});
