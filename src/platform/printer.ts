@@ -1,5 +1,7 @@
 import type { LocalFile } from './fileStore';
 
+export const PAGE_MARGIN_POINTS = 42;
+
 export interface Printer {
   /** Renders `html` to a temporary A4 PDF called `name`. Images must be inline data URIs. */
   printToPdf(html: string, name: string): Promise<LocalFile>;

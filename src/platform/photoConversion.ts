@@ -19,3 +19,8 @@ export function limitPhotoSize({ width, height }: Size): Size {
 export function getJpegName(name: string): string {
   return `${name.replace(/\.[^.]+$/, '')}.jpg`;
 }
+
+/** Camera formats are converted. A PNG or GIF that was picked as a document stays unchanged. */
+export function isPhotoType(mimeType: string): boolean {
+  return ['image/jpeg', 'image/heic', 'image/heif'].includes(mimeType);
+}
