@@ -1,0 +1,61 @@
+import { create } from 'zustand';
+
+import type { Profile } from '@/services/generated';
+
+const EXPIRY_REASONS = [
+  'token_expired',
+  'session_ended',
+  'device_revoked',
+  'account_disabled',
+] as const;
+
+export type SessionEndReason = (typeof EXPIRY_REASONS)[number] | 'signed_out';
+export type SessionPhase = 'signedOut' | 'passwordChangeRequired' | 'signedIn';
+
+export interface Session {
+  token: string;
+  user: Profile;
+}
+
+interface SessionState {
+  session: Session | null;
+  /** Why the previous session ended. Null while signed in and after a cold start. */
+  endReason: SessionEndReason | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ session: null, endReason: null }));
+
+export function setSession(session: Session): void {
+  useSessionStore.setState({ session, endReason: null });
+}
+
+/** Applies `changes` if `userId` is still the signed-in user. */
+export function updateSession(userId: string, changes: Partial<Session>): void {
+  const { session } = useSessionStore.getState();
+  if (session?.user.id === userId) {
+    setSession({ ...session, ...changes });
+  }
+}
+
+export function endSession(endReason: SessionEndReason): void {
+  if (useSessionStore.getState().session) {
+    useSessionStore.setState({ session: null, endReason });
+  }
+}
+
+/** Ends the session if `errorCode`, from a 401 response, says that the token is no longer valid. */
+export function expireSession(errorCode: string): void {
+  const reason = EXPIRY_REASONS.find((expiryReason) => expiryReason === errorCode);
+  if (reason) {
+    endSession(reason);
+  }
+}
+
+export function useSessionPhase(): SessionPhase {
+  return useSessionStore(({ session }) => {
+    if (!session) {
+      return 'signedOut';
+    }
+    return session.user.mustChangePassword ? 'passwordChangeRequired' : 'signedIn';
+  });
+}
