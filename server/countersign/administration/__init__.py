@@ -1,0 +1,1 @@
+"""Use cases of the organization administrator. Functions only flush; the caller commits."""

@@ -1,0 +1,81 @@
+"""Reads the days of one year from an iCalendar file, as rows of a date and a name."""
+
+from collections.abc import Iterator
+from datetime import date, datetime, time, timedelta
+
+from dateutil.rrule import rrulestr
+from icalendar import Calendar, Event, vRecur
+
+from countersign.administration.errors import UnreadableFileError
+from countersign.administration.imports.tables import MAX_ROW_COUNT, Row, Table, clean_text, decode_text
+
+MAX_EVENT_DAY_COUNT = 366
+TIME_RULE_PARTS = ("BYHOUR", "BYMINUTE", "BYSECOND")
+
+
+def read_calendar_table(content: bytes, year: int) -> Table:
+    """Return one row per day. A row's number is the position of its event in the file."""
+    try:
+        # Bytes, because from_ical treats a one-line string as a file path.
+        calendars = Calendar.from_ical(decode_text(content).encode(), multiple=True)
+    except ValueError as error:
+        raise UnreadableFileError("This is not a readable .ics calendar. Export it again.") from error
+    events = [part for calendar in calendars for part in calendar.walk() if isinstance(part, Event)]
+    replaced_occurrences = {
+        (event.uid, _to_date(event.decoded("RECURRENCE-ID"))) for event in events if "RECURRENCE-ID" in event
+    }
+    rows: list[Row] = []
+    for event_number, event in enumerate(events, start=1):
+        name = clean_text(str(event.get("SUMMARY", "")))
+        try:
+            days = sorted(set(_list_event_days(event, year, replaced_occurrences)))
+        except (ValueError, TypeError, OverflowError) as error:
+            raise UnreadableFileError(
+                f"Event {event_number} (“{name}”) has a date or repeat rule that cannot be read."
+            ) from error
+        rows += [Row(number=event_number, cells={"date": day.isoformat(), "name": name}) for day in days]
+        if len(rows) > MAX_ROW_COUNT:
+            raise UnreadableFileError(f"The calendar has more than {MAX_ROW_COUNT:,} days in {year}.")
+    if not rows:
+        raise UnreadableFileError(f"The calendar has no days in {year}. Choose another year or file.")
+    return Table(rows=rows)
+
+
+def _to_date(value: date) -> date:
+    return value.date() if isinstance(value, datetime) else value
+
+
+def _list_event_days(event: Event, year: int, replaced_occurrences: set[tuple[str, date]]) -> Iterator[date]:
+    if event.get("STATUS") == "CANCELLED":
+        return
+    first_day = _to_date(event.start)
+    starts = {first_day, *(_to_date(start) for start, _ in event.rdates)}
+    for rule in event.rrules:
+        starts.update(_expand_rule(rule, first_day, year))
+    starts.difference_update(map(_to_date, event.exdates))
+    day_count = _count_event_days(event)
+    for start in starts:
+        if "RECURRENCE-ID" in event or (event.uid, start) not in replaced_occurrences:
+            days = (start + timedelta(days=offset) for offset in range(day_count))
+            yield from (day for day in days if day.year == year)
+
+
+def _count_event_days(event: Event) -> int:
+    end = event.end
+    # DTEND is exclusive, so an event that ends at midnight does not cover that day.
+    ends_during_day = isinstance(end, datetime) and end.time() != time.min
+    day_count = (_to_date(end) - _to_date(event.start)).days + ends_during_day
+    return min(max(day_count, 1), MAX_EVENT_DAY_COUNT)
+
+
+def _expand_rule(rule: vRecur, first_day: date, year: int) -> Iterator[date]:
+    if rule.get("FREQ") not in (["YEARLY"], ["MONTHLY"], ["WEEKLY"], ["DAILY"]):
+        raise ValueError(f"FREQ={rule.get('FREQ')} does not describe whole days")
+    if rule.get("INTERVAL", [1])[0] < 1:
+        raise ValueError("INTERVAL must be at least 1")
+    day_rule = vRecur({part: value for part, value in rule.items() if part not in TIME_RULE_PARTS})
+    start = datetime.combine(first_day, time.min)
+    for occurrence in rrulestr(day_rule.to_ical().decode(), dtstart=start, ignoretz=True):
+        if occurrence.year > year:
+            return
+        yield occurrence.date()

@@ -1,0 +1,105 @@
+"""Parsers for values that an administrator types or imports. Each raises ValueError with a message for them."""
+
+import re
+from collections.abc import Iterable
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+
+from dateutil import parser as date_parser
+
+MIN_YEAR = 2000
+MAX_YEAR = 2100
+MAX_DAY_COUNT = 366
+
+DAYS_PATTERN = re.compile(r"[+-]?(\d{1,3}([.,]\d*)?|[.,]\d+)")
+YEAR_FIRST_PATTERN = re.compile(r"\D*\d{4}")
+# dateutil fills a missing part from its default, so a complete date is one that is equal under both.
+DEFAULT_DATETIMES = (datetime.fromisoformat("2000-01-01"), datetime.fromisoformat("2004-03-03"))
+BOOLEANS_BY_WORD = {
+    **dict.fromkeys(("yes", "y", "true", "1", "x"), True),
+    **dict.fromkeys(("no", "n", "false", "0"), False),
+}
+
+
+class DateOrder(StrEnum):
+    DAY_FIRST = "day_first"
+    MONTH_FIRST = "month_first"
+
+
+def parse_day_change(text: str) -> Decimal:
+    """Parse a signed number of days. No count reaches 1,000, so a comma is always the decimal separator."""
+    number_text = text.strip().replace("−", "-")
+    if not DAYS_PATTERN.fullmatch(number_text):
+        raise ValueError(f"“{text}” is not a number of days. Use a number such as 25 or 12.5.")
+    days = Decimal(number_text.replace(",", "."))
+    if abs(days) > MAX_DAY_COUNT:
+        raise ValueError(f"“{text}” is more than {MAX_DAY_COUNT} days.")
+    if days != round(days, 2):
+        raise ValueError(f"“{text}” has more than two decimals.")
+    return days
+
+
+def parse_days(text: str) -> Decimal:
+    days = parse_day_change(text)
+    if days < 0:
+        raise ValueError(f"“{text}” is negative. Use 0 or more days.")
+    return days
+
+
+def format_days(days: Decimal) -> str:
+    return f"{days.normalize():f}"
+
+
+def parse_year(text: str) -> int:
+    match = re.fullmatch(r"(\d{4})([.,]0+)?", text.strip())
+    if not match or not MIN_YEAR <= int(match[1]) <= MAX_YEAR:
+        raise ValueError(f"“{text}” is not a year from {MIN_YEAR} to {MAX_YEAR}.")
+    return int(match[1])
+
+
+def parse_boolean(text: str) -> bool:
+    if text.casefold() not in BOOLEANS_BY_WORD:
+        raise ValueError(f"“{text}” is not yes or no.")
+    return BOOLEANS_BY_WORD[text.casefold()]
+
+
+def parse_date(text: str, order: DateOrder | None) -> date:
+    readings = _read_date(text)
+    if order in readings:
+        return readings[order]
+    if order is not None or not readings:
+        raise ValueError(f"“{text}” is not a date. Write it as year-month-day, such as 2027-12-25.")
+    days = sorted(set(readings.values()))
+    if len(days) > 1:
+        first, second = (f"{day.day} {day:%B}" for day in days)
+        raise ValueError(f"“{text}” could be {first} or {second}. Upload it again and choose the date order.")
+    return days[0]
+
+
+def infer_date_order(texts: Iterable[str]) -> DateOrder | None:
+    """Return the order that `texts` prove, as 25/12/2027 does, unless they prove both or neither."""
+    proven_orders = {order for readings in map(_read_date, texts) if len(readings) == 1 for order in readings}
+    return proven_orders.pop() if len(proven_orders) == 1 else None
+
+
+def _read_date(text: str) -> dict[DateOrder, date]:
+    """Return the date that `text` means under each order in which it is valid."""
+    is_year_first = bool(YEAR_FIRST_PATTERN.match(text))
+    numeric_match = re.search(r"(?<!\d)(\d{1,2})[./ -]+\d{1,2}[./ -]+\d{2,4}", text)
+    readings: dict[DateOrder, date] = {}
+    for order in DateOrder:
+        is_day_first = order is DateOrder.DAY_FIRST and not is_year_first
+        try:
+            day, other_day = (
+                date_parser.parse(text, default=default, dayfirst=is_day_first, ignoretz=True).date()
+                for default in DEFAULT_DATETIMES
+            )
+        except (ValueError, OverflowError):
+            continue
+        # dateutil silently swaps day and month when the requested order is impossible.
+        leading_number = day.day if is_day_first else day.month
+        is_swapped = numeric_match and not is_year_first and int(numeric_match[1]) != leading_number
+        if day == other_day and not is_swapped and MIN_YEAR <= day.year <= MAX_YEAR:
+            readings[order] = day
+    return readings
