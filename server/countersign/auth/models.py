@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from countersign.core.database import Base
+from countersign.devices.models import DevicePlatform
+
+
+class ChallengePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    PASSWORD_RESET = "password_reset"
+
+
+class Challenge(Base):
+    """A mailed one-time code that awaits verification."""
+
+    __tablename__ = "challenges"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    purpose: Mapped[ChallengePurpose]
+    email: Mapped[str]
+    # Null in a password reset that may not succeed: it answers like a real one, but no code matches.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # The trusted device that asked for a password reset.
+    device_id: Mapped[UUID | None] = mapped_column(ForeignKey("devices.id"))
+    # The device that a sign-in creates.
+    device_label: Mapped[str | None]
+    device_platform: Mapped[DevicePlatform | None]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    sent_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+
+class AttemptCounter(Base):
+    """The recent unsuccessful attempts of one kind for one email, whether or not an account has it."""
+
+    __tablename__ = "attempt_counters"
+
+    kind: Mapped[str] = mapped_column(primary_key=True)
+    email: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,43 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+
+from countersign.auth.errors import SessionEndedError, TokenExpiredError
+from countersign.core.clock import get_now
+from countersign.core.settings import Settings
+
+TOKEN_LIFETIME = timedelta(days=30)
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    device_id: UUID
+    session_id: UUID
+    expires_at: datetime
+
+
+def encode_token(settings: Settings, *, device_id: UUID, session_id: UUID) -> str:
+    payload = {"sub": str(device_id), "sid": str(session_id), "exp": get_now() + TOKEN_LIFETIME}
+    return jwt.encode(payload, settings.secret_key.get_secret_value(), algorithm=ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    try:
+        payload = jwt.decode(
+            token,
+            settings.secret_key.get_secret_value(),
+            algorithms=[ALGORITHM],
+            options={"require": ["sub", "sid", "exp"]},
+        )
+    except jwt.ExpiredSignatureError as error:
+        raise TokenExpiredError from error
+    except jwt.InvalidTokenError as error:
+        raise SessionEndedError from error
+    return TokenClaims(
+        device_id=UUID(payload["sub"]),
+        session_id=UUID(payload["sid"]),
+        expires_at=datetime.fromtimestamp(payload["exp"], get_now().tzinfo),
+    )

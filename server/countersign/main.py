@@ -1,0 +1,60 @@
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from countersign.attachment_api.router import router as attachment_router
+from countersign.auth.router import router as auth_router
+from countersign.core.database import create_pooled_engine, create_session_factory
+from countersign.core.error_handlers import add_error_handlers
+from countersign.core.errors import ErrorResponse
+from countersign.core.settings import Settings
+from countersign.core.tasks import CeleryTaskQueue, configure_celery
+from countersign.dashboard.router import router as dashboard_router
+from countersign.delegations.router import router as delegation_router
+from countersign.flows.router import router as flow_router
+from countersign.forms.router import router as form_router
+from countersign.inbox.router import router as inbox_router
+from countersign.leave.router import router as leave_router
+from countersign.notification_delivery.router import router as notification_router
+from countersign.workspace.application import install_workspace
+
+API_ROUTERS = (
+    auth_router,
+    dashboard_router,
+    inbox_router,
+    flow_router,
+    form_router,
+    attachment_router,
+    leave_router,
+    delegation_router,
+    notification_router,
+)
+
+
+def create_app(settings: Settings, *, generate_code: Callable[[], str]) -> FastAPI:
+    engine = create_pooled_engine(settings.database_url, pool_size=settings.database_pool_size)
+    configure_celery(settings)
+
+    @asynccontextmanager
+    async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Countersign",
+        version="1.0.0",
+        lifespan=manage_resources,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(engine)
+    app.state.task_queue = CeleryTaskQueue()
+    app.state.generate_code = generate_code
+
+    add_error_handlers(app)
+    for router in API_ROUTERS:
+        app.include_router(router, responses={"default": {"model": ErrorResponse, "description": "Error"}})
+    install_workspace(app)
+    return app

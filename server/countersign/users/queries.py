@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from countersign.users.models import User
+
+# key_share=True renders FOR NO KEY UPDATE, which does not block inserts of rows that reference the user.
+LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+HAS_ACTIVE_REPORTS = select(exists().where(User.manager_id == bindparam("user_id"), User.is_active))
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(LOCK_USER, {"user_id": user_id})
+
+
+async def is_manager(session: AsyncSession, user_id: UUID) -> bool:
+    """A manager is a user with active direct reports, whatever the role column says."""
+    return bool(await session.scalar(HAS_ACTIVE_REPORTS, {"user_id": user_id}))
+
+
+async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
+    return await session.scalar(select(User).where(User.email == normalize_email(email)))

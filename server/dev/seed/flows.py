@@ -1,0 +1,7 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.seed.company import Company
+
+
+async def seed_flows(session: AsyncSession, company: Company) -> None:
+    """Add the company's flows."""
