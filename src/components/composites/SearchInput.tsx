@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BareInput } from '../primitives/BareInput';
+import { Icon } from '../primitives/Icon';
+import { IconButton } from '../primitives/IconButton';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchInputProps {
+  /** Also the accessible name. */
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  trailing?: ReactNode;
+  isOnCard?: boolean;
+}
+
+export function SearchInput({
+  placeholder,
+  value,
+  onChangeText,
+  trailing,
+  isOnCard,
+}: SearchInputProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={`min-h-control flex-row items-center rounded-full pl-4 pr-1 ${isOnCard ? 'bg-neutral-tint' : 'bg-card'}`}
+    >
+      <Icon name="search-outline" color="textMuted" />
+      <BareInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="px-3"
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textMuted"
+          label={t('clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+
+import { useThemeColors } from '@/theme/colors';
+import tokens from '@/theme/tokens.json';
+
+import { IconButton } from '../primitives/IconButton';
+import { Typography } from '../primitives/Typography';
+import { useSheetPresentation } from './useSheetPresentation';
+
+const SCRIM_OPACITY = 0.5;
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** The user dismissed the sheet. The caller must set `isOpen` to false. */
+  onClose: () => void;
+  /** The sheet has left the screen. Open a system picker or the share sheet from here. */
+  onClosed?: () => void;
+  title: string;
+  description?: string;
+  /** False while a request is in progress. */
+  isDismissible?: boolean;
+  /** False when `children` bring their own list. */
+  isScrollable?: boolean;
+  /** Pinned below the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. Render sheets as siblings: one that opens waits until the other has closed. */
+export function Sheet(props: SheetProps) {
+  const { isPresented, releaseLock } = useSheetPresentation(props.isOpen);
+  const wasPresented = useRef(false);
+  const { onClosed } = props;
+
+  useEffect(() => {
+    const hasClosed = wasPresented.current && !isPresented;
+    wasPresented.current = isPresented;
+    if (hasClosed) onClosed?.();
+  }, [isPresented, onClosed]);
+
+  return isPresented ? <PresentedSheet {...props} onHidden={releaseLock} /> : null;
+}
+
+function PresentedSheet({ onHidden, ...props }: SheetProps & { onHidden: () => void }) {
+  const colors = useThemeColors();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  // ActionSheet's swipe gesture keeps the callbacks of its first render.
+  const latestProps = useRef(props);
+
+  useEffect(() => {
+    latestProps.current = props;
+  });
+
+  useEffect(() => {
+    if (props.isOpen) sheetRef.current?.show();
+    else sheetRef.current?.hide();
+  }, [props.isOpen]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      onRequestClose={() => latestProps.current.isDismissible ?? true}
+      onBeforeClose={() => latestProps.current.isOpen && latestProps.current.onClose()}
+      onClose={onHidden}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={SCRIM_OPACITY}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      indicatorStyle={{ width: 36, height: 4, marginTop: 12, backgroundColor: colors.divider }}
+      containerStyle={{
+        backgroundColor: colors.card,
+        borderTopLeftRadius: tokens.radii.sheet,
+        borderTopRightRadius: tokens.radii.sheet,
+      }}
+    >
+      <SheetContent {...props} />
+    </ActionSheet>
+  );
+}
+
+function SheetContent({
+  title,
+  description,
+  onClose,
+  isDismissible = true,
+  isScrollable = true,
+  footer,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const body = <View className="shrink gap-3 px-gutter">{children}</View>;
+  return (
+    <View className="shrink gap-3 pb-4 pt-2">
+      <View className="flex-row items-center gap-2 pl-gutter pr-2">
+        <View className="flex-1 gap-0.5">
+          <Typography role="heading" variant="title">
+            {title}
+          </Typography>
+          {description ? (
+            <Typography variant="detail" color="textMuted">
+              {description}
+            </Typography>
+          ) : null}
+        </View>
+        <IconButton icon="close" label={t('close')} isDisabled={!isDismissible} onPress={onClose} />
+      </View>
+      {isScrollable ? <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView> : body}
+      {footer ? <View className="gap-2.5 px-gutter">{footer}</View> : null}
+    </View>
+  );
+}

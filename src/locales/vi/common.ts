@@ -1,0 +1,53 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Quay lại',
+  cancel: 'Hủy',
+  close: 'Đóng',
+  done: 'Xong',
+  retry: 'Thử lại',
+  moreActions: 'Thao tác khác',
+  loading: 'Đang tải',
+  required: 'bắt buộc',
+  clearSearch: 'Xóa tìm kiếm',
+  needsConnection: 'Cần kết nối mạng',
+  offline: 'Ngoại tuyến',
+  lastUpdated: 'cập nhật lần cuối {{time}}',
+  dayCount_one: '{{days}} ngày',
+  dayCount_other: '{{days}} ngày',
+  loadError: {
+    title: 'Không tải được',
+    description: 'Hệ thống đang gặp sự cố. Vui lòng thử lại sau giây lát.',
+    offlineTitle: 'Không xem được khi ngoại tuyến',
+    offlineDescription: 'Nội dung sẽ được tải ngay khi có kết nối trở lại.',
+    refresh: 'Không cập nhật được. Nội dung có thể đã cũ.',
+    nextPage: 'Không tải thêm được.',
+  },
+  unavailable: {
+    title: 'Không còn khả dụng',
+    description: 'Mục này đã bị xóa hoặc bạn không còn quyền xem.',
+    action: 'Trở về',
+  },
+  calendar: {
+    previousMonth: 'Tháng trước',
+    nextMonth: 'Tháng sau',
+    today: 'Hôm nay',
+    selected: 'Đã chọn',
+  },
+  time: {
+    justNow: 'Vừa xong',
+    minutesAgo: '{{count}} phút trước',
+    hoursAgo_one: '{{count}} giờ trước',
+    hoursAgo_other: '{{count}} giờ trước',
+    today: 'Hôm nay',
+    yesterday: 'Hôm qua',
+  },
+  tabs: {
+    Home: 'Trang chủ',
+    Inbox: 'Cần duyệt',
+    MyFlows: 'Yêu cầu',
+    Leave: 'Nghỉ phép',
+    Settings: 'Cài đặt',
+    withBadge: '{{label}}, {{count}} mục đang chờ',
+  },
+};

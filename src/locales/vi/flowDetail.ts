@@ -1,0 +1,3 @@
+import type { flowDetail as english } from '../en/flowDetail';
+
+export const flowDetail: typeof english = {};
