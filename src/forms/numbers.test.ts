@@ -1,6 +1,6 @@
-import { getDecimalSeparator, parseTypedNumber } from './numbers';
+import { getDecimalSeparator, getNumberError, toNumberText, toNumberValue } from './numbers';
 
-describe.each(['.', ','])('parseTypedNumber with the decimal separator "%s"', (separator) => {
+describe.each(['.', ','])('typed numbers with the decimal separator "%s"', (separator) => {
   it.each([
     ['12.50', '12.50'],
     ['12,50', '12.50'],
@@ -16,7 +16,7 @@ describe.each(['.', ','])('parseTypedNumber with the decimal separator "%s"', (s
     ['1,2345', '1.2345'],
     ['999999999999999.999999', '999999999999999.999999'],
   ])('parses %p as %p', (text, expected) => {
-    expect(parseTypedNumber(text, separator)).toEqual({ value: expected });
+    expect(toNumberValue(text, separator)).toBe(expected);
   });
 
   it.each([
@@ -30,18 +30,25 @@ describe.each(['.', ','])('parseTypedNumber with the decimal separator "%s"', (s
     ["1'234.50", '1234.50'],
     ['1,23,456.78', '123456.78'],
   ])('removes the unambiguous grouping of %p', (text, expected) => {
-    expect(parseTypedNumber(text, separator)).toEqual({ value: expected });
+    expect(toNumberValue(text, separator)).toBe(expected);
   });
 
   it.each(['', '-', '.', 'abc', '1e5', 'NaN', '1.2.3', '1,234,56', '12,34.5', '1 2', '--1', '$5'])(
     'refuses %p',
     (text) => {
-      expect(parseTypedNumber(text, separator)).toEqual({ error: 'invalid_number' });
+      expect(getNumberError(toNumberValue(text, separator))).toBe('invalid_number');
     },
   );
 
-  it.each(['1000000000000000', '0.1234567'])('refuses the digit count of %p', (text) => {
-    expect(parseTypedNumber(text, separator)).toEqual({ error: 'number_too_long' });
+  it.each([
+    ['1000000000000000', 'too_many_digits'],
+    ['0,1234567', 'too_many_decimals'],
+  ])('refuses the digit count of %p', (text, expected) => {
+    expect(getNumberError(toNumberValue(text, separator))).toBe(expected);
+  });
+
+  it.each(['1,234', '1.234', '1.2.3', 'ten'])('shows %p again as it was typed', (text) => {
+    expect(toNumberText(toNumberValue(text, separator), separator)).toBe(text);
   });
 });
 
@@ -50,15 +57,15 @@ describe('a single separator before exactly three digits', () => {
     ['en-US', '1.005'],
     ['vi-VN', '1,005'],
   ])('is decimal in %s for %p', (locale, text) => {
-    expect(parseTypedNumber(text, getDecimalSeparator(locale))).toEqual({ value: '1.005' });
+    expect(toNumberValue(text, getDecimalSeparator(locale))).toBe('1.005');
   });
 
   it.each([
     ['en-US', '1,234'],
     ['vi-VN', '1.234'],
   ])('is ambiguous in %s for %p', (locale, text) => {
-    expect(parseTypedNumber(text, getDecimalSeparator(locale))).toEqual({
-      error: 'ambiguous_number',
-    });
+    const value = toNumberValue(text, getDecimalSeparator(locale));
+
+    expect(getNumberError(value)).toBe('ambiguous_number');
   });
 });
