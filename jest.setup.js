@@ -15,3 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// jest-expo's mock of randomUUID returns undefined.
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
