@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { clamp } from 'date-fns/clamp';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { getISODay } from 'date-fns/getISODay';
@@ -13,11 +14,15 @@ import { View } from 'react-native';
 import { toIsoDate } from '@/formatting/dates';
 import { useFormatters } from '@/formatting/formatters';
 
+import { IconButton } from '../primitives/IconButton';
 import { Typography } from '../primitives/Typography';
 import { CalendarDay, type CalendarMark, type DateRange } from './CalendarDay';
 import { PeriodStepper } from './PeriodStepper';
 
 const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
+const EARLIEST_DATE = '1900-01-01';
+const LATEST_DATE = '2200-12-31';
 const DEFAULT_WEEKEND_DAYS = [6, 7];
 
 interface MonthCalendarProps {
@@ -34,6 +39,8 @@ interface MonthCalendarProps {
   weekendDays?: readonly number[];
   /** Defaults to the phone's date. */
   today?: string;
+  /** Adds buttons that step by a year, for dates that may be far from today. */
+  hasYearButtons?: boolean;
   /** Receives the first day of the displayed month. */
   onMonthChange?: (monthStart: string) => void;
 }
@@ -45,11 +52,14 @@ function listWeeks(monthStart: Date): Date[][] {
   );
 }
 
-function getInitialMonth({ value, minDate, maxDate }: MonthCalendarProps, today: string): Date {
-  let date = value?.start ?? today;
-  if (minDate && date < minDate) date = minDate;
-  if (maxDate && date > maxDate) date = maxDate;
-  return startOfMonth(parseISO(date));
+/** Returns the start of the month of `date`, or of the nearest month that has a selectable day. */
+function clampMonth(date: string, { minDate, maxDate }: MonthCalendarProps): Date {
+  return startOfMonth(
+    clamp(parseISO(date), {
+      start: parseISO(minDate ?? EARLIEST_DATE),
+      end: parseISO(maxDate ?? LATEST_DATE),
+    }),
+  );
 }
 
 function getNextSelection({ mode, value }: MonthCalendarProps, date: string): DateRange {
@@ -60,13 +70,13 @@ function getNextSelection({ mode, value }: MonthCalendarProps, date: string): Da
 export function MonthCalendar(props: MonthCalendarProps) {
   const { minDate, maxDate, weekendDays = DEFAULT_WEEKEND_DAYS } = props;
   const today = props.today ?? toIsoDate(new Date());
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const [monthStart, setMonthStart] = useState(() => getInitialMonth(props, today));
+  const [monthStart, setMonthStart] = useState(() =>
+    clampMonth(props.value?.start ?? today, props),
+  );
   const weeks = listWeeks(monthStart);
 
   function stepMonth(offset: number) {
-    const nextMonthStart = addMonths(monthStart, offset);
+    const nextMonthStart = clampMonth(toIsoDate(addMonths(monthStart, offset)), props);
     setMonthStart(nextMonthStart);
     props.onMonthChange?.(toIsoDate(nextMonthStart));
   }
@@ -92,20 +102,57 @@ export function MonthCalendar(props: MonthCalendarProps) {
 
   return (
     <View>
-      <PeriodStepper
-        title={formatDate(monthStart, 'monthYear')}
-        previousLabel={t('calendar.previousMonth')}
-        nextLabel={t('calendar.nextMonth')}
-        isPreviousDisabled={Boolean(minDate && toIsoDate(monthStart) <= minDate)}
-        isNextDisabled={Boolean(maxDate && toIsoDate(endOfMonth(monthStart)) >= maxDate)}
-        onStep={stepMonth}
-      />
+      <MonthStepper {...props} monthStart={monthStart} onStep={stepMonth} />
       <WeekdayInitials week={weeks[0] ?? []} />
       {weeks.map((week, index) => (
         <View key={index} className="flex-row">
           {week.map(renderDay)}
         </View>
       ))}
+    </View>
+  );
+}
+
+interface MonthStepperProps extends MonthCalendarProps {
+  monthStart: Date;
+  onStep: (monthCount: number) => void;
+}
+
+function MonthStepper({ monthStart, minDate, maxDate, hasYearButtons, onStep }: MonthStepperProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isFirstMonth = toIsoDate(monthStart) <= (minDate ?? EARLIEST_DATE);
+  const isLastMonth = toIsoDate(endOfMonth(monthStart)) >= (maxDate ?? LATEST_DATE);
+  return (
+    <View className="flex-row items-center">
+      {hasYearButtons && (
+        <IconButton
+          icon="play-back-outline"
+          color="textMuted"
+          label={t('calendar.previousYear')}
+          isDisabled={isFirstMonth}
+          onPress={() => onStep(-MONTHS_PER_YEAR)}
+        />
+      )}
+      <View className="flex-1">
+        <PeriodStepper
+          title={formatDate(monthStart, 'monthYear')}
+          previousLabel={t('calendar.previousMonth')}
+          nextLabel={t('calendar.nextMonth')}
+          isPreviousDisabled={isFirstMonth}
+          isNextDisabled={isLastMonth}
+          onStep={onStep}
+        />
+      </View>
+      {hasYearButtons && (
+        <IconButton
+          icon="play-forward-outline"
+          color="textMuted"
+          label={t('calendar.nextYear')}
+          isDisabled={isLastMonth}
+          onPress={() => onStep(MONTHS_PER_YEAR)}
+        />
+      )}
     </View>
   );
 }

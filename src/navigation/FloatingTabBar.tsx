@@ -1,0 +1,97 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+
+import { CountBadge } from '@/components/primitives/CountBadge';
+import { Icon } from '@/components/primitives/Icon';
+import { Touchable } from '@/components/primitives/Touchable';
+import { Typography } from '@/components/primitives/Typography';
+import tokens from '@/theme/tokens.json';
+
+import type { TabParamList } from './routes';
+
+const MIN_BOTTOM_MARGIN = 12;
+
+const TAB_ICONS = {
+  Home: 'home',
+  Inbox: 'file-tray',
+  MyFlows: 'documents',
+  Leave: 'calendar',
+  Settings: 'settings',
+} as const;
+
+export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const isDark = useColorScheme() === 'dark';
+
+  function selectTab(route: (typeof state.routes)[number]) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      className="absolute bottom-0 left-0 right-0 px-[5%]"
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View
+        className="overflow-hidden rounded-full border border-divider"
+        style={{ boxShadow: tokens.shadows.floating }}
+      >
+        <BlurView tint={isDark ? 'dark' : 'light'} intensity={80} style={StyleSheet.absoluteFill} />
+        {/* Nearly opaque, so that the labels stay legible on Android, which draws no blur. */}
+        <View role="tablist" className="flex-row bg-card/90 p-1.5">
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name as keyof TabParamList}
+              isSelected={index === state.index}
+              badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+              onPress={() => selectTab(route)}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface TabButtonProps {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress: () => void;
+}
+
+function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const label = t(`tabs.${name}`);
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? t('tabs.withBadge', { label, count: badgeCount }) : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className={`flex-1 items-center gap-0.5 rounded-full py-1.5 ${isSelected ? 'bg-accent-tint' : ''}`}
+    >
+      <View>
+        <Icon
+          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={22}
+          color={color}
+        />
+        <CountBadge count={badgeCount} className="-top-1 left-3.5" />
+      </View>
+      <Typography variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}

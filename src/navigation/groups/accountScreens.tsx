@@ -1,0 +1,7 @@
+export const signedOutScreens = <></>;
+
+export const passwordChangeScreens = <></>;
+
+export const settingsTab = <></>;
+
+export const accountScreens = <></>;

@@ -1,0 +1,3 @@
+export const leaveTab = <></>;
+
+export const leaveScreens = <></>;
