@@ -1,4 +1,6 @@
-import { getDecimalSeparator, getNumberError, toNumberText, toNumberValue } from './numbers';
+import { NUMBER_SEPARATORS } from '@/formatting/numbers';
+
+import { getNumberError, toNumberText, toNumberValue } from './numbers';
 
 describe.each(['.', ','])('typed numbers with the decimal separator "%s"', (separator) => {
   it.each([
@@ -54,17 +56,17 @@ describe.each(['.', ','])('typed numbers with the decimal separator "%s"', (sepa
 
 describe('a single separator before exactly three digits', () => {
   it.each([
-    ['en-US', '1.005'],
-    ['vi-VN', '1,005'],
-  ])('is decimal in %s for %p', (locale, text) => {
-    expect(toNumberValue(text, getDecimalSeparator(locale))).toBe('1.005');
+    ['en', '1.005'],
+    ['vi', '1,005'],
+  ])('is decimal in %s for %p', (language, text) => {
+    expect(toNumberValue(text, NUMBER_SEPARATORS[language].decimal)).toBe('1.005');
   });
 
   it.each([
-    ['en-US', '1,234'],
-    ['vi-VN', '1.234'],
-  ])('is ambiguous in %s for %p', (locale, text) => {
-    const value = toNumberValue(text, getDecimalSeparator(locale));
+    ['en', '1,234'],
+    ['vi', '1.234'],
+  ])('is ambiguous in %s for %p', (language, text) => {
+    const value = toNumberValue(text, NUMBER_SEPARATORS[language].decimal);
 
     expect(getNumberError(value)).toBe('ambiguous_number');
   });

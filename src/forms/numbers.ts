@@ -1,5 +1,3 @@
-export type DecimalSeparator = '.' | ',';
-
 type NumberError = 'invalid_number' | 'ambiguous_number' | 'too_many_digits' | 'too_many_decimals';
 
 type ParsedNumber = { value: string; error?: never } | { value?: never; error: NumberError };
@@ -12,21 +10,17 @@ const UNGROUPED_PATTERN = /^(\d*)(?:([.,])(\d*))?$/;
 // Groups have three digits; the leading ones may have two, as in India (1,23,456).
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 
-export function getDecimalSeparator(locale: string): DecimalSeparator {
-  return new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
-}
-
 /**
  * Converts typed or pasted `text` to the API's decimal format, such as `-1234.50`.
  * Text that does not parse is kept, so that a draft loses nothing; `getNumberError` reports it.
  */
-export function toNumberValue(text: string, decimalSeparator: DecimalSeparator): string {
+export function toNumberValue(text: string, decimalSeparator: string): string {
   const normalizedText = swapSeparators(text, decimalSeparator);
   return parseNumber(normalizedText).value ?? normalizedText;
 }
 
 /** Returns the text that an input shows for a `value` from `toNumberValue`. */
-export function toNumberText(value: string, decimalSeparator: DecimalSeparator): string {
+export function toNumberText(value: string, decimalSeparator: string): string {
   return swapSeparators(value, decimalSeparator);
 }
 
@@ -35,7 +29,7 @@ export function getNumberError(value: string): NumberError | null {
 }
 
 /** Converts between a locale's notation and that of the decimal point, in either direction. */
-function swapSeparators(text: string, decimalSeparator: DecimalSeparator): string {
+function swapSeparators(text: string, decimalSeparator: string): string {
   if (decimalSeparator === '.') {
     return text;
   }

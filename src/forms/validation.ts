@@ -1,4 +1,5 @@
-import { isMatch } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { array, boolean, mixed, number, object, string, type Schema } from 'yup';
 
 import type { FieldOfType, FormField, TableColumn } from './fields';
@@ -18,7 +19,7 @@ const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 type TextRule = (text: string) => string | null;
 
 export function isDate(text: string): boolean {
-  return DATE_PATTERN.test(text) && isMatch(text, 'yyyy-MM-dd');
+  return DATE_PATTERN.test(text) && isValid(parseISO(text));
 }
 
 export function isTime(text: string): boolean {

@@ -1,0 +1,56 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { invalidateKeys } from '@/cache/invalidation';
+import { usePlatform } from '@/platform/PlatformProvider';
+import { hasErrorCode, isNotFoundError } from '@/services/ApiError';
+import { deleteServerDraft } from '@/services/drafts';
+import { deleteDraft, loadDrafts, useDraftsStore, type Draft } from '@/stores/drafts';
+
+import { queryKeys } from './queryKeys';
+import { useCurrentUser } from './useCurrentUser';
+import { useIsOnline } from './useIsOnline';
+
+/** Loads the current user's drafts from the device, and returns whether that has finished. */
+export function useLoadDrafts(): boolean {
+  const userId = useCurrentUser().id;
+  useEffect(() => void loadDrafts(userId), [userId]);
+  return useDraftsStore((state) => state.userId === userId);
+}
+
+/**
+ * Returns the drafts to show in addition to the server's, newest first. A synced draft is included
+ * only while offline, because another device may have changed, submitted or deleted it.
+ */
+export function useLocalDrafts(): Draft[] {
+  const isLoaded = useLoadDrafts();
+  const isOnline = useIsOnline();
+  return useDraftsStore(
+    useShallow(({ drafts }) =>
+      Object.values(isLoaded ? drafts : {})
+        .filter((draft) => !draft.isSynced || !isOnline)
+        .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt)),
+    ),
+  );
+}
+
+/** Deletes a draft, by id, from the server and then from the device. */
+export function useDeleteDraft() {
+  const userId = useCurrentUser().id;
+  const { fileStore } = usePlatform();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (draftId: string) => {
+      await deleteServerDraft(draftId).catch((error: unknown) => {
+        const isOnDeviceOnly = isNotFoundError(error) || hasErrorCode(error, 'already_submitted');
+        if (!isOnDeviceOnly) throw error;
+      });
+      await deleteDraft(userId, draftId, fileStore);
+    },
+    onSuccess: (_result, draftId) => {
+      queryClient.removeQueries({ queryKey: queryKeys.flow(draftId) });
+      return invalidateKeys(queryClient, [queryKeys.flowLists]);
+    },
+  });
+}
