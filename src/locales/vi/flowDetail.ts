@@ -1,3 +1,107 @@
 import type { flowDetail as english } from '../en/flowDetail';
 
-export const flowDetail: typeof english = {};
+export const flowDetail: typeof english = {
+  title: 'Yêu cầu',
+  waitingForYou: 'Chờ bạn duyệt',
+  stepProgress: 'Bước {{position}}/{{stepCount}}',
+  copiedFrom: 'Dựa trên yêu cầu #{{number}}',
+  view: 'Xem',
+  comment: 'Ý kiến',
+  optionalComment: 'Ý kiến (không bắt buộc)',
+  unconfirmed: 'Chưa xác nhận được thao tác. Nếu yêu cầu không cập nhật, hãy thử lại.',
+  values: {
+    yes: 'Có',
+    no: 'Không',
+    rating: '{{rating}} trên 5',
+    notProvided: 'Không cung cấp',
+    total: 'Tổng',
+    columnTotal: 'Tổng · {{column}}',
+    row: 'Dòng {{number}}',
+    showMoreRows: 'Hiện thêm {{count}} ({{shownCount}}/{{rowCount}} dòng)',
+  },
+  timeline: {
+    title: 'Phê duyệt',
+    you: 'Bạn',
+    manager: 'Quản lý',
+    since: 'Từ {{date}}',
+    step: 'Bước {{position}}',
+    lastStep: 'Bước cuối',
+    onBehalfOf: 'Thay mặt {{name}}',
+    reassigned: '{{from}} đã chuyển cho {{to}}',
+    reassignedByOther: '{{actor}} đã chuyển từ {{from}} sang {{to}}',
+    skipReason: {
+      no_manager: 'Người gửi không có quản lý',
+      below_threshold: 'Chỉ cần khi vượt {{threshold}}',
+      flow_rejected: 'Một bước trước đã bị từ chối',
+      flow_cancelled: 'Yêu cầu đã bị hủy',
+    },
+    routingReason: {
+      initiator_to_manager: 'Chuyển cho quản lý vì {{name}} không thể tự duyệt yêu cầu của mình',
+      initiator_to_fallback:
+        'Chuyển cho người duyệt dự phòng vì {{name}} không thể tự duyệt yêu cầu của mình',
+      deactivated_to_manager: 'Chuyển cho quản lý vì {{name}} không còn hoạt động',
+      deactivated_to_fallback: 'Chuyển cho người duyệt dự phòng vì {{name}} không còn hoạt động',
+      all_skipped_to_fallback: 'Chuyển cho người duyệt dự phòng vì mọi bước khác đều được bỏ qua',
+    },
+  },
+  outcome: {
+    declined: '{{name}} đã từ chối: {{comment}}',
+  },
+  decision: {
+    description: '{{name}} sẽ thấy ý kiến của bạn.',
+    changed: 'Yêu cầu này vừa được cập nhật.',
+    approve: {
+      label: 'Duyệt',
+      title: 'Duyệt yêu cầu này?',
+      placeholder: 'Thêm ghi chú',
+      done: 'Đã duyệt yêu cầu',
+    },
+    decline: {
+      label: 'Từ chối',
+      title: 'Từ chối yêu cầu này?',
+      placeholder: '{{name}} cần biết điều gì?',
+      commentRequired: 'Hãy nhập ý kiến để từ chối.',
+      done: 'Đã từ chối yêu cầu',
+    },
+  },
+  cancel: {
+    label: 'Hủy yêu cầu',
+    hint: 'Có thể hủy khi chưa ai duyệt',
+    title: 'Hủy yêu cầu này?',
+    description: 'Yêu cầu sẽ rời hộp thư của người duyệt. Sau đó bạn có thể sửa và gửi lại.',
+    keep: 'Giữ yêu cầu',
+    done: 'Đã hủy yêu cầu',
+  },
+  reassign: {
+    label: 'Chuyển người duyệt',
+    hint: 'Giao bước này cho đồng nghiệp',
+    pickTitle: 'Ai sẽ quyết định?',
+    title: 'Chuyển cho {{name}}?',
+    description: 'Bước này sẽ chuyển từ hộp thư của bạn sang hộp thư của họ.',
+    placeholder: 'Vì sao bạn chuyển bước này?',
+    commentRequired: 'Hãy nhập ý kiến để chuyển.',
+    done: 'Đã chuyển cho {{name}}',
+  },
+  remind: {
+    label: 'Gửi lời nhắc',
+    hint: 'Báo cho {{name}} biết bạn đang chờ',
+    limitReached: 'Mỗi ngày bạn chỉ gửi được một lời nhắc',
+    done: 'Đã nhắc {{name}}',
+  },
+  copy: {
+    resubmit: 'Sửa và gửi lại',
+    label: 'Sao chép thành yêu cầu mới',
+    hint: 'Giữ nội dung và tệp, không giữ chữ ký',
+  },
+  export: {
+    label: 'Xuất PDF',
+    imageFailed: 'Chưa tạo được PDF vì không tải được “{{name}}”. Hãy thử lại.',
+    failed: 'Không thể tạo PDF. Hãy thử lại.',
+  },
+  people: {
+    search: 'Tìm đồng nghiệp',
+    empty: 'Không tìm thấy ai',
+    emptyHint: 'Hãy kiểm tra chính tả hoặc thử tên khác.',
+    more: 'Tìm theo tên để thấy thêm đồng nghiệp.',
+  },
+};
