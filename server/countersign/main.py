@@ -1,13 +1,19 @@
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
+from typing import Any
 
 from fastapi import FastAPI
 
 from countersign.attachment_api.router import router as attachment_router
+from countersign.auth.challenges import generate_random_code
+from countersign.auth.device_router import router as device_router
+from countersign.auth.profile_router import router as profile_router
 from countersign.auth.router import router as auth_router
+from countersign.auth.socket_router import router as socket_router
 from countersign.core.database import create_pooled_engine, create_session_factory
 from countersign.core.error_handlers import add_error_handlers
 from countersign.core.errors import ErrorResponse
+from countersign.core.health import router as health_router
 from countersign.core.settings import Settings
 from countersign.core.tasks import CeleryTaskQueue, configure_celery
 from countersign.dashboard.router import router as dashboard_router
@@ -17,10 +23,16 @@ from countersign.forms.router import router as form_router
 from countersign.inbox.router import router as inbox_router
 from countersign.leave.router import router as leave_router
 from countersign.notification_delivery.router import router as notification_router
+from countersign.realtime.hub import EventHub
+from countersign.realtime.listener import run_listener
 from countersign.workspace.application import install_workspace
 
 API_ROUTERS = (
+    health_router,
     auth_router,
+    profile_router,
+    device_router,
+    socket_router,
     dashboard_router,
     inbox_router,
     flow_router,
@@ -31,14 +43,26 @@ API_ROUTERS = (
     notification_router,
 )
 
+UVICORN_OPTIONS: dict[str, Any] = {
+    # The request middleware logs each request, without its query string.
+    "access_log": False,
+    "log_config": None,
+    "server_header": False,
+    "timeout_graceful_shutdown": 20,
+    "ws_max_size": 4_096,
+    "ws_per_message_deflate": False,
+}
 
-def create_app(settings: Settings, *, generate_code: Callable[[], str]) -> FastAPI:
+
+def create_app(settings: Settings, *, generate_code: Callable[[], str] = generate_random_code) -> FastAPI:
     engine = create_pooled_engine(settings.database_url, pool_size=settings.database_pool_size)
+    event_hub = EventHub()
     configure_celery(settings)
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with run_listener(event_hub, settings.database_url):
+            yield
         await engine.dispose()
 
     app = FastAPI(
@@ -51,6 +75,7 @@ def create_app(settings: Settings, *, generate_code: Callable[[], str]) -> FastA
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine)
     app.state.task_queue = CeleryTaskQueue()
+    app.state.event_hub = event_hub
     app.state.generate_code = generate_code
 
     add_error_handlers(app)

@@ -1,4 +1,7 @@
-from celery import Celery
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from celery.signals import setup_logging
 
 from countersign.core.settings import Settings
 from countersign.core.tasks import celery_app, configure_celery
@@ -12,7 +15,16 @@ TASK_MODULES = (
 )
 
 
-def create_worker(settings: Settings) -> Celery:
+@setup_logging.connect
+def keep_logging_configuration(**_options: object) -> None:
+    """Celery replaces the root logger's handlers unless this signal has a receiver."""
+
+
+def run_worker(settings: Settings, *, concurrency: int, has_beat: bool) -> None:
     configure_celery(settings)
     celery_app.conf.imports = TASK_MODULES
-    return celery_app
+    arguments = ["--quiet", "worker", f"--concurrency={concurrency}"]
+    with TemporaryDirectory() as schedule_directory:
+        if has_beat:
+            arguments += ["--beat", f"--schedule={Path(schedule_directory) / 'schedule'}"]
+        celery_app.worker_main([*arguments, "--without-gossip", "--without-mingle", "--without-heartbeat"])

@@ -18,7 +18,7 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("development-only-key-0123456789abcdef")
     attachment_directory: Path = DATA_DIRECTORY / "attachments"
     smtp_host: str = "127.0.0.1"
-    smtp_port: int = 2525
+    smtp_port: int = 1025
     smtp_security: Literal["starttls", "tls", "none"] = "none"
     smtp_sender: str = "Countersign <countersign@example.com>"
     api_port: int = 8000

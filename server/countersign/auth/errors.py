@@ -90,3 +90,9 @@ class CommonPasswordError(DomainError):
 class UnchangedPasswordError(DomainError):
     code = "password_unchanged"
     message = "newPassword must differ from currentPassword"
+
+
+class DeviceNotTrustedError(DomainError):
+    code = "device_not_trusted"
+    status_code = 403
+    message = "deviceSecret does not belong to a trusted device of an active account with this email"

@@ -3,10 +3,11 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.database import Base
 from countersign.devices.models import DevicePlatform
+from countersign.users.models import User
 
 
 class ChallengePurpose(StrEnum):
@@ -21,9 +22,7 @@ class Challenge(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     purpose: Mapped[ChallengePurpose]
-    email: Mapped[str]
-    # Null in a password reset that may not succeed: it answers like a real one, but no code matches.
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # The trusted device that asked for a password reset.
     device_id: Mapped[UUID | None] = mapped_column(ForeignKey("devices.id"))
     # The device that a sign-in creates.
@@ -34,13 +33,21 @@ class Challenge(Base):
     sent_at: Mapped[datetime]
     expires_at: Mapped[datetime]
 
+    user: Mapped[User] = relationship(lazy="raise")
+
+
+class AttemptKind(StrEnum):
+    PASSWORD = "password"
+    CODE = "code"
+    PASSWORD_RESET = "password_reset"
+
 
 class AttemptCounter(Base):
     """The recent unsuccessful attempts of one kind for one email, whether or not an account has it."""
 
     __tablename__ = "attempt_counters"
 
-    kind: Mapped[str] = mapped_column(primary_key=True)
+    kind: Mapped[AttemptKind] = mapped_column(primary_key=True)
     email: Mapped[str] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -39,5 +39,5 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
     return TokenClaims(
         device_id=UUID(payload["sub"]),
         session_id=UUID(payload["sid"]),
-        expires_at=datetime.fromtimestamp(payload["exp"], get_now().tzinfo),
+        expires_at=datetime.fromtimestamp(payload["exp"], UTC),
     )

@@ -6,7 +6,7 @@ from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, DateTime, Enum, MetaData, NullPool, Text, make_url
+from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -42,30 +42,24 @@ class Base(DeclarativeBase):
     }
 
 
-def get_driver_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+def create_engine(database_url: str, **pool_options: object) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the address itself: SQLAlchemy's dialect rejects libpq options such as sslmode.
+        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        # Exception messages reach the log, and parameters hold form values and password hashes.
+        hide_parameters=True,
+        **pool_options,
+    )
 
 
 def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
-    return create_async_engine(
-        get_driver_url(database_url),
-        pool_size=pool_size,
-        max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
-        # Exception messages reach the log, and parameters hold form values and password hashes.
-        hide_parameters=True,
-    )
+    return create_engine(database_url, pool_size=pool_size, max_overflow=0, pool_timeout=POOL_TIMEOUT_SECONDS)
 
 
 def create_unpooled_engine(database_url: str) -> AsyncEngine:
     """For tasks and commands: an asyncpg connection cannot outlive its event loop."""
-    return create_async_engine(
-        get_driver_url(database_url),
-        poolclass=NullPool,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
-        hide_parameters=True,
-    )
+    return create_engine(database_url, poolclass=NullPool)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

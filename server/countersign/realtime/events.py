@@ -20,7 +20,7 @@ class EventType(StrEnum):
     DELEGATION_CHANGED = "delegation.changed"
     NOTIFICATION_CREATED = "notification.created"
     NOTIFICATION_READ = "notification.read"
-    # Never sent to a client: it closes the sockets of the device in resource_id.
+    # Never sent to a client: it closes the sockets of the session in resource_id.
     SESSION_ENDED = "session.ended"
 
 

@@ -93,8 +93,7 @@ def create_sign_in_tables() -> None:
         "challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("purpose", sa.String(40), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=True),
         sa.Column("device_label", sa.Text(), nullable=True),
         sa.Column("device_platform", sa.String(40), nullable=True),
@@ -109,7 +108,7 @@ def create_sign_in_tables() -> None:
     op.create_index("ix_challenges_user_id", "challenges", ["user_id"])
     op.create_table(
         "attempt_counters",
-        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
