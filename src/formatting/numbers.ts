@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { i18n, type Language } from '@/locales/i18n';
 

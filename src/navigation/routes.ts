@@ -43,7 +43,6 @@ export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStac
 
 // Types `useNavigation()` everywhere.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

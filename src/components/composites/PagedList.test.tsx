@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FlatList, Text } from 'react-native';
 
+import '@/locales/i18n';
+
 import { OfflineContext } from './OfflineContext';
 import { PagedList } from './PagedList';
 

@@ -2,6 +2,8 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
+import '@/locales/i18n';
+
 import { MenuSheet } from './MenuSheet';
 import { Sheet } from './Sheet';
 
