@@ -16,7 +16,6 @@ MODEL_PACKAGES = (
     "devices",
     "flows",
     "forms",
-    "inbox",
     "leave",
     "notifications",
     "users",
