@@ -14,6 +14,8 @@ from countersign.core.database import create_pooled_engine, create_session_facto
 from countersign.core.error_handlers import add_error_handlers
 from countersign.core.errors import ErrorResponse
 from countersign.core.health import router as health_router
+from countersign.core.logging import configure_logging
+from countersign.core.middleware import BodyLimitMiddleware, RequestMiddleware
 from countersign.core.settings import Settings
 from countersign.core.tasks import CeleryTaskQueue, configure_celery
 from countersign.dashboard.router import router as dashboard_router
@@ -78,8 +80,16 @@ def create_app(settings: Settings, *, generate_code: Callable[[], str] = generat
     app.state.event_hub = event_hub
     app.state.generate_code = generate_code
 
+    app.add_middleware(BodyLimitMiddleware, exempt_paths=("/attachments", "/admin/"))
+    app.add_middleware(RequestMiddleware)
     add_error_handlers(app)
     for router in API_ROUTERS:
         app.include_router(router, responses={"default": {"model": ErrorResponse, "description": "Error"}})
     install_workspace(app)
     return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory that each process of `countersign serve` calls."""
+    configure_logging()
+    return create_app(Settings())

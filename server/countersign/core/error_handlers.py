@@ -1,5 +1,3 @@
-from http import HTTPStatus
-
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -9,6 +7,8 @@ from countersign.core.errors import DomainError, InvalidRequestError
 from countersign.core.schemas import UNSTORABLE_CHARACTER_PATTERN
 
 MAX_REPORTED_FIELD_COUNT = 20
+# The errors that the framework raises before a route runs.
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
 
 
 def create_error_response(error: DomainError) -> JSONResponse:
@@ -45,5 +45,5 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+        body = {"code": HTTP_ERROR_CODES.get(error.status_code, InvalidRequestError.code), "message": error.detail}
         return JSONResponse(body, status_code=error.status_code, headers=error.headers)

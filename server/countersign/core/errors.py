@@ -75,3 +75,9 @@ class ServiceUnavailableError(DomainError):
     code = "service_unavailable"
     status_code = 503
     message = "The service is temporarily unavailable"
+
+
+class InternalError(DomainError):
+    code = "internal_error"
+    status_code = 500
+    message = "The server failed; its log has the details under the X-Request-ID of this response"
