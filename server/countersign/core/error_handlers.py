@@ -45,5 +45,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        body = {"code": HTTP_ERROR_CODES.get(error.status_code, InvalidRequestError.code), "message": error.detail}
+        body = {
+            "code": HTTP_ERROR_CODES.get(error.status_code, InvalidRequestError.code),
+            "message": error.detail,
+        }
         return JSONResponse(body, status_code=error.status_code, headers=error.headers)

@@ -21,7 +21,7 @@ ENGLISH_TEXTS = MailTexts(
     headlines={
         NotificationKind.STEP_ASSIGNED: "{subject} #{number} needs your decision",
         NotificationKind.STEP_REMINDER: "{actor} is waiting for your decision on {subject} #{number}",
-        NotificationKind.STEP_REASSIGNED: "{actor} reassigned {subject} #{number}",
+        NotificationKind.STEP_REASSIGNED: "{actor} passed {subject} #{number} to you",
         NotificationKind.FLOW_COMPLETED: "{subject} #{number} was approved",
         NotificationKind.FLOW_REJECTED: "{subject} #{number} was declined",
         NotificationKind.LEAVE_SUBMITTED: "{actor} asked for leave",
@@ -48,7 +48,7 @@ VIETNAMESE_TEXTS = MailTexts(
     headlines={
         NotificationKind.STEP_ASSIGNED: "{subject} #{number} đang chờ bạn quyết định",
         NotificationKind.STEP_REMINDER: "{actor} đang chờ bạn quyết định về {subject} #{number}",
-        NotificationKind.STEP_REASSIGNED: "{actor} đã chuyển người duyệt {subject} #{number}",
+        NotificationKind.STEP_REASSIGNED: "{actor} đã chuyển {subject} #{number} cho bạn",
         NotificationKind.FLOW_COMPLETED: "{subject} #{number} đã được duyệt",
         NotificationKind.FLOW_REJECTED: "{subject} #{number} đã bị từ chối",
         NotificationKind.LEAVE_SUBMITTED: "{actor} đã xin nghỉ phép",
