@@ -1,0 +1,89 @@
+"""Who decides and who sees a leave request. Both follow the requester's current manager."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, and_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from countersign.core.errors import NotFoundError
+from countersign.delegations.resolution import ApproverResolver, load_approver_resolver
+from countersign.leave.models import LeaveRequest
+from countersign.leave.queries import find_leave_request
+from countersign.users.models import User
+from countersign.users.schemas import UserSummary
+
+Manager = aliased(User)
+
+SELECT_WAITING_REQUESTS = (
+    select(LeaveRequest.id, LeaveRequest.waiting_since)
+    .join(User, User.id == LeaveRequest.user_id)
+    .where(LeaveRequest.waiting_since.is_not(None))
+)
+
+
+def get_assignee(requester: User, resolver: ApproverResolver) -> UserSummary | None:
+    """Return the decider before delegation. requester.manager must be loaded."""
+    if requester.manager and requester.manager.is_active:
+        return UserSummary.model_validate(requester.manager)
+    if resolver.fallback_approver_id and resolver.fallback_approver_id != requester.id:
+        return resolver.get_user(resolver.fallback_approver_id)
+    return None
+
+
+def get_decider(requester: User, resolver: ApproverResolver) -> UserSummary | None:
+    """Return the one user who decides the requester's leave today."""
+    assignee = get_assignee(requester, resolver)
+    return assignee and resolver.get_approver(assignee=assignee, initiator_id=requester.id)
+
+
+def get_decider_id(requester: User, resolver: ApproverResolver) -> UUID | None:
+    decider = get_decider(requester, resolver)
+    return decider.id if decider else None
+
+
+def build_waiting_query(user: User, resolver: ApproverResolver) -> Select[UUID, datetime | None]:
+    """Select id and waiting_since of the waiting requests for which get_decider returns user."""
+    query = SELECT_WAITING_REQUESTS.where(LeaveRequest.organization_id == user.organization_id)
+    scope = resolver.get_scope(user.id)
+    if not scope.has_assignee(resolver.fallback_approver_id):
+        # Every assignee in a scope is active, so the indexed manager_id column is exact here.
+        return query.where(scope.build_condition(assignee_column=User.manager_id, initiator_column=User.id))
+
+    assignee_id = func.coalesce(Manager.id, func.nullif(resolver.fallback_approver_id, User.id))
+    return query.outerjoin(Manager, and_(Manager.id == User.manager_id, Manager.is_active)).where(
+        scope.build_condition(assignee_column=assignee_id, initiator_column=User.id)
+    )
+
+
+def get_viewer_ids(request: LeaveRequest, resolver: ApproverResolver) -> set[UUID]:
+    """Return the users who may see the request and its attachment, and who receive its events."""
+    user_ids = [
+        request.user_id,
+        request.requester.manager_id,
+        request.decider_id,
+        request.on_behalf_of_id,
+        request.withdrawal_decider_id,
+        get_decider_id(request.requester, resolver) if request.waiting_since else None,
+    ]
+    return {user_id for user_id in user_ids if user_id}
+
+
+async def get_visible_leave_request(
+    session: AsyncSession, user: User, request_id: UUID, resolver: ApproverResolver
+) -> LeaveRequest:
+    request = await find_leave_request(session, request_id)
+    if request is None or user.id not in get_viewer_ids(request, resolver):
+        raise NotFoundError
+    return request
+
+
+async def can_view_leave_request(session: AsyncSession, user: User, request_id: UUID) -> bool:
+    request = await find_leave_request(session, request_id)
+    resolver = await load_approver_resolver(session, user.organization)
+    return request is not None and user.id in get_viewer_ids(request, resolver)
+
+
+async def is_leave_request_submitted(session: AsyncSession, request_id: UUID) -> bool:
+    return await session.scalar(select(LeaveRequest.id).where(LeaveRequest.id == request_id)) is not None
