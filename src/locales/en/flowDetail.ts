@@ -15,7 +15,7 @@ export const flowDetail = {
     total: 'Total',
     columnTotal: 'Total · {{column}}',
     row: 'Row {{number}}',
-    showMoreRows: 'Show {{count}} more ({{shownCount}} of {{rowCount}} rows)',
+    showMoreRows: 'Show more ({{shownCount}} of {{rowCount}} rows)',
   },
   timeline: {
     title: 'Approvals',
@@ -42,9 +42,7 @@ export const flowDetail = {
       all_skipped_to_fallback: 'Sent to the fallback approver, as every other step was skipped',
     },
   },
-  outcome: {
-    declined: '{{name}} declined this: {{comment}}',
-  },
+  declinedBy: '{{name}} declined this: {{comment}}',
   decision: {
     description: '{{name}} will see your comment.',
     changed: 'This request has been updated.',

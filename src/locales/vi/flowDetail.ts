@@ -17,7 +17,7 @@ export const flowDetail: typeof english = {
     total: 'Tổng',
     columnTotal: 'Tổng · {{column}}',
     row: 'Dòng {{number}}',
-    showMoreRows: 'Hiện thêm {{count}} ({{shownCount}}/{{rowCount}} dòng)',
+    showMoreRows: 'Hiện thêm ({{shownCount}}/{{rowCount}} dòng)',
   },
   timeline: {
     title: 'Phê duyệt',
@@ -44,9 +44,7 @@ export const flowDetail: typeof english = {
       all_skipped_to_fallback: 'Chuyển cho người duyệt dự phòng vì mọi bước khác đều được bỏ qua',
     },
   },
-  outcome: {
-    declined: '{{name}} đã từ chối: {{comment}}',
-  },
+  declinedBy: '{{name}} đã từ chối: {{comment}}',
   decision: {
     description: '{{name}} sẽ thấy ý kiến của bạn.',
     changed: 'Yêu cầu này vừa được cập nhật.',

@@ -12,7 +12,10 @@ import type { useRequestAction } from './useRequestAction';
 
 const MAX_COMMENT_LENGTH = 2000;
 
-interface CommentSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'description'> {
+interface CommentSheetProps extends Pick<
+  SheetProps,
+  'isOpen' | 'onClose' | 'title' | 'description'
+> {
   placeholder: string;
   /** Makes the comment required: a blank one shows this message and sends nothing. */
   requiredMessage?: string;

@@ -73,13 +73,23 @@ function PersonSearch(props: PersonListProps) {
   // The minimum height keeps the search input from jumping as the results change.
   return (
     <View className="min-h-[340px] gap-2">
-      <SearchInput placeholder={t('search')} value={searchText} onChangeText={setSearchText} isOnCard />
+      <SearchInput
+        placeholder={t('search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        isOnCard
+      />
       <PersonList {...props} searchText={debouncedText} />
     </View>
   );
 }
 
-export function PersonPickerSheet({ selectedId, excludedIds, onSelect, ...sheetProps }: PersonPickerSheetProps) {
+export function PersonPickerSheet({
+  selectedId,
+  excludedIds,
+  onSelect,
+  ...sheetProps
+}: PersonPickerSheetProps) {
   return (
     <Sheet {...sheetProps}>
       <PersonSearch selectedId={selectedId} excludedIds={excludedIds} onSelect={onSelect} />
