@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { runBackgroundCheck } from '@/notifications/backgroundCheck';
 import { nativeAdapters } from '@/platform/native/adapters';
 
 import { getDevApiUrl } from './apiUrl';
@@ -13,4 +14,5 @@ import { localAlerts } from './standIns/localAlerts';
 const adapters = Platform.OS === 'web' ? browserAdapters : { ...nativeAdapters, localAlerts };
 const apiUrl = getDevApiUrl();
 
+adapters.backgroundCheck.define(() => runBackgroundCheck(adapters, apiUrl));
 registerRootComponent(() => createElement(App, { adapters, apiUrl }));

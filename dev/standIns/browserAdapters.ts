@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '@/platform/adapters';
+import { socketPushGateway } from '@/realtime/socketPushGateway';
 
 import { filePicker } from './filePicker';
 import { createBlobFile, fileStore } from './fileStore';
@@ -26,6 +27,7 @@ export const browserAdapters: PlatformAdapters = {
       Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
   },
   localAlerts,
+  pushGateway: socketPushGateway,
   backgroundCheck: { define: () => {}, schedule: async () => {}, cancel: async () => {} },
   biometrics: {
     isAvailable: async () => true,

@@ -12,6 +12,8 @@ export function createQueryClient(): QueryClient {
       queries: {
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
+        // useRealtime refetches on return to the foreground.
+        refetchOnWindowFocus: false,
         retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
       },
       // The default mode would queue a decision while offline and send it later.

@@ -16,7 +16,10 @@ export const queryKeys = {
   inboxList: (filters: object) => ['inbox', filters],
 
   formList: ['forms', 'list'],
+  filterableForms: ['forms', 'list', 'all'],
   form: (formId: string) => ['forms', 'detail', formId],
+  routePreview: (formId: string, amounts: object) => ['forms', 'route', formId, amounts],
+  openedDraft: (flowId: string) => ['openedDraft', flowId],
 
   flowLists: ['flows', 'list'],
   flowList: (filters: object) => ['flows', 'list', filters],
@@ -30,6 +33,7 @@ export const queryKeys = {
   leaveList: (filters: object) => ['leave', 'summary', 'list', filters],
   leaveCalendar: (filters: object) => ['leave', 'summary', 'calendar', filters],
   leavePreview: (filters: object) => ['leave', 'summary', 'preview', filters],
+  leaveRequests: ['leave', 'detail'],
   leaveRequest: (requestId: string) => ['leave', 'detail', requestId],
   holidays: (year: number) => ['holidays', year],
   delegations: ['delegations'],

@@ -9,6 +9,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  meta?: { persist: boolean };
 }
 
 function selectItems<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -16,13 +17,12 @@ function selectItems<Item>(data: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** An infinite query over a cursor-paged route. Its `data` holds the items of all loaded pages. */
-export function usePagedQuery<Item>({ queryKey, fetchPage, enabled }: PagedQueryOptions<Item>) {
+export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
   return useInfiniteQuery({
-    queryKey,
+    ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: selectItems<Item>,
-    enabled,
   });
 }

@@ -6,6 +6,7 @@ import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { LocalAlerts } from './localAlerts';
 import type { Printer } from './printer';
+import type { PushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
 import type { ShareSheet } from './shareSheet';
 import type { SignaturePadProps, TimePickerProps, WebViewProps } from './views';
@@ -18,6 +19,7 @@ export interface PlatformAdapters {
   printer: Printer;
   shareSheet: ShareSheet;
   localAlerts: LocalAlerts;
+  pushGateway: PushGateway;
   backgroundCheck: BackgroundCheck;
   biometrics: Biometrics;
   WebView: ComponentType<WebViewProps>;

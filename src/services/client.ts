@@ -1,6 +1,6 @@
 import { create, isAxiosError, isCancel } from 'axios';
 
-import { expireSession, useSessionStore } from '@/stores/session';
+import { expireSession, getSessionToken } from '@/stores/session';
 
 import { convertAxiosError, isTransientError } from './ApiError';
 import { checkConnectivity } from './connectivity';
@@ -24,15 +24,19 @@ export function buildApiUrl(path: string): string {
   return apiClient.getUri({ url: path });
 }
 
-export function getAuthorizationHeaders(): Record<string, string> {
-  const token = useSessionStore.getState().session?.token;
+export function getAuthorizationHeaders(token = getSessionToken()): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-apiClient.interceptors.request.use((config) => {
-  config.headers.set(getAuthorizationHeaders(), false);
-  return config;
-});
+// Synchronous, so that a request carries the token of the session in which it was made.
+apiClient.interceptors.request.use(
+  (config) => {
+    config.headers.set(getAuthorizationHeaders(), false);
+    return config;
+  },
+  undefined,
+  { synchronous: true },
+);
 
 apiClient.interceptors.response.use(undefined, (error: unknown) => {
   if (isCancel(error) || !isAxiosError(error)) {

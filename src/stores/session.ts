@@ -2,12 +2,7 @@ import { create } from 'zustand';
 
 import type { Profile } from '@/services/generated';
 
-const EXPIRY_REASONS = [
-  'token_expired',
-  'session_ended',
-  'device_revoked',
-  'account_disabled',
-] as const;
+const EXPIRY_REASONS = ['token_expired', 'session_ended', 'device_revoked'] as const;
 
 export type SessionEndReason = (typeof EXPIRY_REASONS)[number] | 'signed_out';
 export type SessionPhase = 'signedOut' | 'passwordChangeRequired' | 'signedIn';
@@ -24,6 +19,10 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>(() => ({ session: null, endReason: null }));
+
+export function getSessionToken(): string | undefined {
+  return useSessionStore.getState().session?.token;
+}
 
 export function setSession(session: Session): void {
   useSessionStore.setState({ session, endReason: null });

@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { isValidElement, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
+import { AppProviders } from '@/shell/AppProviders';
 import { createQueryClient } from '@/cache/queryClient';
-import { PlatformProvider } from '@/platform/PlatformProvider';
+import { i18n } from '@/locales/i18n';
+import { navigationRef } from '@/navigation/navigationRef';
 import { createFakeAdapters } from '@/platform/testing/fakeAdapters';
 import type { Profile } from '@/services/generated';
+import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
 import { createProfile } from './factories';
@@ -37,6 +40,8 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
   cleanup();
+  usePreferences.setState(usePreferences.getInitialState());
+  await i18n.changeLanguage('en');
   await AsyncStorage.clear();
 });
 
@@ -61,9 +66,9 @@ export function createTestEnvironment(options: EnvironmentOptions = {}) {
   });
 
   const wrapper = ({ children }: { children: ReactNode }) => (
-    <PlatformProvider adapters={adapters}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-    </PlatformProvider>
+    <AppProviders adapters={adapters} queryClient={queryClient}>
+      {children}
+    </AppProviders>
   );
   return { api, adapters, queryClient, wrapper };
 }
@@ -77,7 +82,6 @@ export async function renderScreen(
   { params, ...options }: EnvironmentOptions & { params?: object } = {},
 ) {
   const environment = createTestEnvironment(options);
-  const navigationRef = createNavigationContainerRef();
   const TestedScreen = isValidElement(content) ? () => content : (content as ComponentType);
   const initialState = { routes: [{ name: 'Previous' }, { name: TESTED_ROUTE_NAME, params }] };
 

@@ -1,1 +1,40 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  markAllRead: 'Mark all read',
+  unreadCount: '{{count}} unread',
+  unread: 'Unread',
+  emptyTitle: 'You’re all caught up',
+  emptyDescription: 'New requests and decisions on yours will appear here.',
+  emptyAction: 'Open inbox',
+  channelName: 'Requests and decisions',
+  unknownActor: 'Your organization',
+  prompt: {
+    title: 'Know when you’re needed',
+    description:
+      'Get an alert when a request waits for your decision, and when one of yours is decided. Alerts never show what’s in a form.',
+    allow: 'Turn on alerts',
+    dismiss: 'Not now',
+  },
+  titles: {
+    delegation: 'You’re a delegate',
+    inbox: 'Your inbox',
+  },
+  kinds: {
+    step_assigned: 'Waiting for your decision',
+    step_reminder: '{{actor}} sent you a reminder',
+    step_reassigned: '{{actor}} handed this to you',
+    flow_completed: 'Approved and completed',
+    flow_rejected: '{{actor}} declined your request',
+    leave_submitted: '{{actor}} asked for time off',
+    leave_approved: '{{actor}} approved your leave',
+    leave_declined: '{{actor}} declined your leave',
+    leave_recounted: 'A holiday changed, so your days were recounted',
+    leave_recounted_to_zero: 'Cancelled: these dates are now all days off',
+    leave_withdrawal_requested: '{{actor}} asked to withdraw approved leave',
+    withdrawal_approved: '{{actor}} confirmed your withdrawal',
+    withdrawal_declined: '{{actor}} declined your withdrawal',
+    delegation_assigned: '{{actor}} asked you to decide while they’re away',
+    inbox_digest_one: '{{count}} request has waited more than two working days',
+    inbox_digest_other: '{{count}} requests have waited more than two working days',
+  },
+};

@@ -1,3 +1,5 @@
+import { socketPushGateway } from '@/realtime/socketPushGateway';
+
 import type { PlatformAdapters } from '../adapters';
 import { backgroundCheck } from './backgroundCheck';
 import { biometrics } from './biometrics';
@@ -17,6 +19,7 @@ export const nativeAdapters: Omit<PlatformAdapters, 'localAlerts'> = {
   filePicker,
   printer,
   shareSheet,
+  pushGateway: socketPushGateway,
   backgroundCheck,
   biometrics,
   WebView,

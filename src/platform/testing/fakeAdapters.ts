@@ -86,6 +86,11 @@ export function createFakeAdapters() {
     },
     shareSheet: { shareFile: jest.fn(async () => {}) },
     localAlerts: createFakeLocalAlerts(),
+    pushGateway: {
+      register: jest.fn(async (_token: string) => {}),
+      unregister: jest.fn(async () => {}),
+      onMessage: jest.fn(() => () => {}),
+    },
     backgroundCheck: {
       define: jest.fn(),
       schedule: jest.fn(async () => {}),

@@ -1,0 +1,35 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { applyLanguagePreference } from '@/hooks/language';
+import type { PlatformAdapters } from '@/platform/adapters';
+import { buildApiUrl, setApiUrl } from '@/services/client';
+import { monitorConnectivity } from '@/services/connectivity';
+import { restoreSession } from '@/session/lifecycle';
+import { usePreferences } from '@/stores/preferences';
+
+/** Restores preferences, session and cache from the device. Returns true once they are loaded. */
+export function useStartup(
+  adapters: PlatformAdapters,
+  queryClient: QueryClient,
+  apiUrl: string,
+): boolean {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    setApiUrl(apiUrl);
+    monitorConnectivity(buildApiUrl('/health'));
+
+    async function restoreState() {
+      await usePreferences.persist.rehydrate();
+      await applyLanguagePreference();
+      const stopMirroring = await restoreSession(adapters, queryClient);
+      setIsRestored(true);
+      return stopMirroring;
+    }
+    const restoration = restoreState();
+    return () => void restoration.then((stopMirroring) => stopMirroring());
+  }, [adapters, queryClient, apiUrl]);
+
+  return isRestored;
+}
