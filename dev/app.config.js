@@ -20,4 +20,5 @@ module.exports = {
   userInterfaceStyle,
   icon: path.join('..', icon),
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: path.join('..', icon) },
 };
