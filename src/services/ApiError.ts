@@ -32,8 +32,9 @@ export function convertAxiosError({ response, code, message }: AxiosError<ErrorB
     return new ApiError(null, { code: code === 'ETIMEDOUT' ? 'timeout' : 'no_network', message });
   }
   // A proxy in front of the server answers with its own error page.
-  const body = response.data?.code ? response.data : { code: 'server_error', message };
-  return new ApiError(response.status, body);
+  const { status, data } = response;
+  const proxyErrorCode = status === 413 ? 'body_too_large' : 'service_unavailable';
+  return new ApiError(status, data?.code ? data : { code: proxyErrorCode, message });
 }
 
 export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {

@@ -1,27 +1,72 @@
-import type { errors as englishErrors } from '../en/errors';
+import type { errors as english } from '../en/errors';
 
-export const errors: typeof englishErrors = {
+export const errors: typeof english = {
   unexpected: 'Đã xảy ra lỗi. Vui lòng thử lại.',
   no_network: 'Không có mạng. Hãy kiểm tra kết nối rồi thử lại.',
   timeout: 'Máy chủ phản hồi quá lâu. Vui lòng thử lại.',
-  server_error: 'Máy chủ đang gặp sự cố. Hãy thử lại sau ít phút.',
+  internal_error: 'Máy chủ đang gặp sự cố. Hãy thử lại sau ít phút.',
+  service_unavailable: 'Máy chủ tạm thời không hoạt động. Hãy thử lại sau ít phút.',
   not_found: 'Nội dung này không còn nữa.',
+  forbidden: 'Bạn không có quyền làm việc này.',
+  invalid_request: 'Có thông tin không hợp lệ. Hãy kiểm tra rồi thử lại.',
+  body_too_large: 'Nội dung quá lớn để gửi. Hãy rút ngắn rồi thử lại.',
 
   invalid_credentials: 'Email và mật khẩu không khớp.',
   account_disabled: 'Tài khoản này đã bị vô hiệu hóa. Hãy liên hệ quản trị viên.',
-  invalid_code: 'Mã không đúng. Hãy kiểm tra email rồi thử lại.',
+  throttled: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{retryAfterMinutes}} phút.',
+  mail_unavailable: 'Hiện không thể gửi mã qua email. Hãy thử lại sau ít phút.',
+  invalid_code: 'Mã không đúng. Bạn còn {{remainingAttempts}} lần thử.',
   too_many_attempts: 'Bạn đã nhập sai quá nhiều lần. Hãy bắt đầu lại để nhận mã mới.',
   challenge_expired: 'Mã đã hết hạn. Hãy bắt đầu lại để nhận mã mới.',
+  resend_too_soon: 'Bạn có thể yêu cầu mã mới sau {{retryAfterSeconds}} giây.',
+  device_not_trusted:
+    'Thiết bị này chưa được tin cậy cho email đó. Hãy dùng thiết bị tin cậy, hoặc xin quản trị viên mật khẩu tạm thời.',
+  unauthenticated: 'Hãy đăng nhập để tiếp tục.',
   token_expired: 'Phiên đăng nhập đã hết hạn. Hãy đăng nhập lại; bản nháp vẫn được giữ.',
   session_ended: 'Phiên đăng nhập đã kết thúc. Hãy đăng nhập lại; bản nháp vẫn được giữ.',
   device_revoked: 'Thiết bị này đã bị gỡ khỏi tài khoản. Hãy đăng nhập để dùng lại.',
 
+  password_change_required: 'Hãy chọn mật khẩu của riêng bạn trước.',
+  temporary_password_expired: 'Mật khẩu tạm thời đã hết hạn. Hãy xin quản trị viên mật khẩu mới.',
+  wrong_password: 'Mật khẩu hiện tại không đúng.',
+  weak_password: 'Hãy dùng ít nhất 10 ký tự, có chữ cái và chữ số.',
+  common_password: 'Mật khẩu này quá dễ đoán. Hãy chọn mật khẩu khác.',
+  password_unchanged: 'Hãy chọn mật khẩu khác với mật khẩu hiện tại.',
+
   already_decided: 'Đã có quyết định',
   comment_required: 'Hãy thêm nhận xét để nêu lý do.',
-  invalid_values: 'Một số trường cần được kiểm tra lại.',
   no_approver: 'Không có ai có thể duyệt yêu cầu này. Hãy liên hệ quản trị viên.',
+  invalid_values: 'Một số trường cần được kiểm tra lại.',
+  form_changed: 'Biểu mẫu vừa được cập nhật. Hãy kiểm tra câu trả lời rồi gửi lại.',
+  form_retired: 'Biểu mẫu này không còn được sử dụng. Hãy hỏi quản trị viên.',
+  already_submitted: 'Yêu cầu này đã được gửi.',
+  not_submitted: 'Yêu cầu này vẫn là bản nháp.',
+  not_finished: 'Yêu cầu này đang được xử lý nên chưa thể sao chép.',
+  not_initiator: 'Chỉ người tạo yêu cầu mới có thể làm việc này.',
+  not_current_approver: 'Yêu cầu này không còn chờ bạn nữa.',
+  step_reassigned: 'Bước này đã được chuyển cho người khác.',
+  invalid_approver: 'Người này không thể nhận bước này. Hãy chọn người khác.',
+  reminder_already_sent: 'Mỗi ngày bạn chỉ có thể nhắc một lần.',
+
+  file_too_large: 'Tệp này lớn hơn {{maxMegabytes}} MB.',
+  file_type_not_allowed: 'Tệp này không phải là ảnh, PDF hoặc tài liệu văn phòng hợp lệ.',
+  too_many_attachments: 'Bạn đã đạt giới hạn {{maxCount}} tệp đính kèm.',
+  attachments_frozen: 'Yêu cầu này đã được gửi nên không thể thay đổi tệp.',
+  storage_unavailable: 'Máy chủ hiện không thể lưu tệp. Hãy thử lại sau.',
 
   insufficient_balance: 'Bạn không còn đủ ngày phép cho yêu cầu này.',
   leave_overlap: 'Bạn đã có đơn nghỉ trùng với những ngày này.',
   no_working_days: 'Khoảng ngày này không có ngày làm việc nào.',
+  half_day_not_allowed: 'Nghỉ nửa ngày chỉ áp dụng cho một ngày và loại phép cho phép.',
+  end_before_start: 'Ngày cuối không thể trước ngày đầu.',
+  date_range_too_long: 'Hãy chọn tối đa {{limit}} ngày.',
+  unknown_leave_type: 'Loại phép này không còn nữa.',
+  leave_request_conflict: 'Đơn này đã được gửi với nội dung khác. Hãy xem lịch sử nghỉ phép.',
+  not_withdrawable: 'Chỉ có thể rút đơn nghỉ đã được duyệt.',
+
+  invalid_delegate: 'Không thể ủy quyền cho người này. Hãy chọn người khác.',
+  delegation_in_past: 'Những ngày này đã qua.',
+  delegation_overlap: 'Bạn đã ủy quyền cho {{name}} vào một số ngày này.',
+  delegation_loop:
+    'Yêu cầu của {{name}} được chuyển cho bạn vào những ngày này. Hãy chọn người khác.',
 };
