@@ -4,11 +4,10 @@ import argparse
 import asyncio
 import sys
 
-import asyncpg
 from redis import Redis, RedisError
 from sqlalchemy import make_url
-from sqlalchemy.exc import DBAPIError
 
+from countersign.core.database import DATABASE_ERRORS
 from countersign.core.migration import migrate_database
 from countersign.core.settings import Settings
 from dev.databases import create_database
@@ -19,7 +18,7 @@ from dev.settings import DevSettings
 def prepare_database(settings: Settings, *, should_reset: bool = False, should_seed: bool = True) -> None:
     try:
         asyncio.run(create_database(settings.database_url, drop_existing=should_reset))
-    except (OSError, asyncpg.PostgresError, DBAPIError) as error:
+    except DATABASE_ERRORS as error:
         reason = str(error).partition("\n")[0]
         sys.exit(f"Cannot use PostgreSQL at {make_url(settings.database_url)} (set DATABASE_URL): {reason}")
     migrate_database(settings.database_url)

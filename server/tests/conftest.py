@@ -13,6 +13,7 @@ from countersign.realtime.events import Event
 from dev.databases import add_database_suffix, create_database
 from dev.settings import DevSettings, get_fixed_code
 from tests.factories import create_organization, create_user
+from tests.servers import MailServer, find_free_port, serve_app
 
 POOL_SIZE = 12
 
@@ -102,6 +103,23 @@ def app(shared_app, settings, session_factory, task_queue):
 async def client(app):
     async with AsyncClient(transport=ASGITransport(app), base_url="https://testserver") as client:
         yield client
+
+
+@pytest.fixture
+def mail_server(settings):
+    """A loopback SMTP server that the settings point to. Its messages attribute lists what it accepted."""
+    settings.smtp_port = find_free_port()
+    server = MailServer(settings.smtp_port)
+    server.start()
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+async def socket_url(real_commits, app):
+    """The address of /ws on a loopback server that runs app, with its PostgreSQL listener."""
+    async with serve_app(app) as port:
+        yield f"ws://127.0.0.1:{port}/ws"
 
 
 @pytest.fixture

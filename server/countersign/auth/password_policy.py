@@ -1,9 +1,17 @@
-from countersign.auth.errors import WeakPasswordError
+import asyncio
+
+from zxcvbn import zxcvbn
+
+from countersign.auth.errors import CommonPasswordError, WeakPasswordError
 
 MIN_PASSWORD_LENGTH = 10
+# Refuses the passwords at the top of leak lists, and a common word followed by "123".
+MIN_GUESS_COUNT = 20_000
+# zxcvbn's running time grows steeply with length, and common passwords are short.
+MAX_ESTIMATED_LENGTH = 20
 
 
-def check_password_policy(password: str) -> None:
+async def check_password_policy(password: str) -> None:
     has_letter = any(character.isalpha() for character in password)
     has_digit = any(character.isdecimal() for character in password)
     if len(password) < MIN_PASSWORD_LENGTH or not has_letter or not has_digit:
@@ -11,3 +19,7 @@ def check_password_policy(password: str) -> None:
             f"newPassword must have at least {MIN_PASSWORD_LENGTH} characters, a letter and a digit",
             fields={"newPassword": WeakPasswordError.code},
         )
+    if len(password) <= MAX_ESTIMATED_LENGTH:
+        estimate = await asyncio.to_thread(zxcvbn, password)
+        if estimate["guesses"] < MIN_GUESS_COUNT:
+            raise CommonPasswordError(fields={"newPassword": CommonPasswordError.code})

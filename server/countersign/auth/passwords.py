@@ -46,7 +46,7 @@ async def change_password(
 ) -> None:
     """The session of device continues, and the user's other sessions end."""
     user = device.user
-    check_password_policy(new_password)
+    await check_password_policy(new_password)
     if new_password == current_password:
         raise UnchangedPasswordError(fields={"newPassword": UnchangedPasswordError.code})
     if not await verify_with_throttle(
@@ -82,7 +82,7 @@ async def finish_password_reset(
     session: AsyncSession, *, challenge_id: UUID, code: str, new_password: str
 ) -> Device:
     """Set the password, and sign in on the device that asked for the code."""
-    check_password_policy(new_password)
+    await check_password_policy(new_password)
     challenge = await verify_code(
         session, challenge_id=challenge_id, purpose=ChallengePurpose.PASSWORD_RESET, code=code
     )

@@ -56,7 +56,7 @@ async def update_profile(body: ProfileUpdate, device: CurrentDevice, session: Se
 async def list_colleagues(
     user: CurrentUser, session: SessionDependency, page: PageDependency, search_text: SearchTextQuery = ""
 ) -> Page[Colleague]:
-    """The organization's other active users, by name."""
+    """The organization's other active users, by name. searchText matches the name or the email."""
     statement = (
         select(User.id, User.name, User.email)
         .where(User.organization_id == user.organization_id, User.is_active, User.id != user.id)
@@ -64,7 +64,7 @@ async def list_colleagues(
         .limit(page.row_limit)
     )
     if search_text:
-        statement = statement.where(contains_search_text(User.name, search_text))
+        statement = statement.where(contains_search_text(User.name + " " + User.email, search_text))
     if page.cursor:
         statement = statement.where(tuple_(User.name, User.id) > decode_cursor(page.cursor, TEXT_CURSOR))
     rows = (await session.execute(statement)).all()

@@ -9,11 +9,13 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from countersign.auth.dependencies import authenticate_token, get_current_user
 from countersign.auth.errors import PasswordChangeRequiredError, UnauthenticatedError
 from countersign.auth.tokens import decode_token
 from countersign.core.clock import get_now
+from countersign.core.database import DATABASE_ERRORS
 from countersign.core.schemas import ApiModel
 from countersign.core.settings import Settings, SettingsDependency
 from countersign.realtime.hub import CloseCode, EventHub, Subscription
@@ -83,7 +85,7 @@ async def stream_events(websocket: WebSocket, settings: SettingsDependency) -> N
             close_code = await serve_socket(websocket, settings)
         except (UnauthenticatedError, PasswordChangeRequiredError, ValidationError):
             close_code = CloseCode.UNAUTHENTICATED
-        except TimeoutError:
+        except (TimeoutError, PoolTimeoutError, *DATABASE_ERRORS):
             close_code = CloseCode.TRY_AGAIN_LATER
         if websocket.client_state is WebSocketState.CONNECTED:
             await websocket.close(close_code)

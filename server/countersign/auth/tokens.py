@@ -19,16 +19,20 @@ class TokenClaims:
     expires_at: datetime
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, *, device_id: UUID, session_id: UUID) -> str:
     payload = {"sub": str(device_id), "sid": str(session_id), "exp": get_now() + TOKEN_LIFETIME}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), algorithm=ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings), algorithm=ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )

@@ -4,17 +4,20 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any
 
+import asyncpg
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
-SessionFactory = async_sessionmaker[AsyncSession]
+# SQLAlchemy wraps the errors of statements, but not all those of connecting.
+DATABASE_ERRORS = (OSError, asyncpg.PostgresError, DBAPIError)
 
 
 class Base(DeclarativeBase):
@@ -62,7 +65,7 @@ def create_unpooled_engine(database_url: str) -> AsyncEngine:
     return create_engine(database_url, poolclass=NullPool)
 
 
-def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 

@@ -14,8 +14,8 @@ from structlog.typing import ExcInfo, Processor
 VALUE_QUOTING_ERRORS = (PostgresError, StatementError, ValidationError)
 
 
-def format_exception(exception_info: ExcInfo) -> str:
-    error_type, error, error_traceback = exception_info
+def format_exception(exc_info: ExcInfo) -> str:
+    error_type, error, error_traceback = exc_info
     message = "(message withheld)" if isinstance(error, VALUE_QUOTING_ERRORS) else str(error)
     return f"{''.join(traceback.format_tb(error_traceback))}{error_type.__name__}: {message}"
 

@@ -93,7 +93,7 @@ class RequestMiddleware:
 
 
 class BodyLimitMiddleware:
-    """Refuses a body over MAX_BODY_SIZE_BYTES while it is read. Routes under exempt_paths set their own limit.
+    """Stops reading a body at MAX_BODY_SIZE_BYTES. The routes under exempt_paths set their own limits.
 
     Starlette's RequestBodyLimitMiddleware answers in plain text and does not name the limit.
     """

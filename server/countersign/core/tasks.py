@@ -39,9 +39,14 @@ class CeleryTaskQueue:
         self, task: "Task[Any, Any]", arguments: Mapping[str, Any], *, expires_at: datetime | None = None
     ) -> None:
         try:
-            # kwargsrepr keeps the arguments, which may hold a sign-in code, out of the worker's log.
+            # kwargsrepr keeps the arguments, which may hold a sign-in code, out of Celery's log records.
             await asyncio.to_thread(
-                task.apply_async, kwargs=dict(arguments), kwargsrepr="{...}", expires=expires_at, retry=False
+                celery_app.send_task,
+                task.name,
+                kwargs=dict(arguments),
+                kwargsrepr="{...}",
+                expires=expires_at,
+                retry=False,
             )
         except OperationalError as error:
             raise TaskQueueUnavailableError from error

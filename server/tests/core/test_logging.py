@@ -1,0 +1,74 @@
+import json
+import logging
+from io import StringIO
+
+import pytest
+import structlog
+from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
+
+from countersign.auth.hashing import hash_secret
+from countersign.core.logging import configure_logging
+from dev.accounts import PASSWORD
+from dev.settings import FIXED_CODE
+from tests.auth.requests import get_error, log_in, sign_in
+from tests.factories import create_user, get_bearer_headers
+
+
+@pytest.fixture
+def read_log():
+    """Log as production does, and return a function that reads the output so far."""
+    root_logger = logging.getLogger()
+    previous_handlers, previous_level = root_logger.handlers[:], root_logger.level
+    configure_logging()
+    stream = StringIO()
+    root_logger.handlers[0].setStream(stream)
+    root_logger.handlers[0].addFilter(lambda record: record.name != "httpx")
+    yield stream.getvalue
+    logging.basicConfig(handlers=previous_handlers, level=previous_level, force=True)
+    structlog.reset_defaults()
+
+
+@pytest.fixture
+async def user(session, organization):
+    return await create_user(session, organization, password_hash=await hash_secret(PASSWORD))
+
+
+async def test_request_is_logged_under_the_id_of_its_response(client, read_log):
+    response = await client.get("/health")
+
+    record = json.loads(read_log())
+    assert (record["path"], record["status"]) == ("/health", 200)
+    assert record["request_id"] == response.headers["X-Request-ID"]
+
+
+async def test_log_holds_no_secret_or_search_text(client, user, read_log):
+    credentials = await sign_in(client, user)
+    await client.get("/users?searchText=confidential", headers=get_bearer_headers(credentials["token"]))
+
+    log = read_log()
+
+    assert "/auth/verify" in log
+    assert [
+        value for value in (PASSWORD, FIXED_CODE, "confidential", *credentials.values()) if value in log
+    ] == []
+
+
+async def test_unhandled_error_is_logged_and_returns_500(app, client, user, read_log):
+    app.state.generate_code = None
+
+    response = await log_in(client, user.email)
+
+    assert get_error(response) == (500, "internal_error")
+    assert "TypeError" in read_log()
+
+
+async def test_database_error_is_logged_without_the_rejected_value(session, read_log):
+    rejected_value = "sick note"
+    with pytest.raises(DBAPIError) as raised:
+        await session.execute(text("SELECT CAST(CAST(:value AS text) AS integer)"), {"value": rejected_value})
+
+    structlog.get_logger().error("failed", exc_info=raised.value)
+
+    assert "(message withheld)" in read_log()
+    assert rejected_value not in read_log()
