@@ -1,14 +1,13 @@
 """A writing route commits before it builds its response, which keeps the row locks short."""
 
-from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
-from pydantic import Field
 
 from countersign.auth.dependencies import CurrentUser
 from countersign.core.database import SessionDependency
+from countersign.core.dates import CalendarDate
 from countersign.core.pagination import Page, PageDependency
 from countersign.core.search import SearchTextQuery
 from countersign.flows.decisions import cancel_own_flow, decide_step
@@ -34,16 +33,13 @@ from countersign.flows.submission import submit_draft
 
 router = APIRouter(prefix="/flows", tags=["flows"])
 
-# The first and last day of Python's calendar cannot be converted to UTC from every time zone.
-FilterDate = Annotated[date, Field(gt=date.min, lt=date.max)]
-
 
 async def get_flow_filters(
     scope: FlowScope = FlowScope.OWN,
     status: Annotated[list[FlowStatus] | None, Query(description="Repeat it for several.")] = None,
     form_id: Annotated[UUID | None, Query(alias="formId")] = None,
-    start_date: Annotated[FilterDate | None, Query(alias="startDate")] = None,
-    end_date: Annotated[FilterDate | None, Query(alias="endDate")] = None,
+    start_date: Annotated[CalendarDate | None, Query(alias="startDate")] = None,
+    end_date: Annotated[CalendarDate | None, Query(alias="endDate")] = None,
     search_text: SearchTextQuery = "",
 ) -> FlowFilters:
     return FlowFilters(
