@@ -53,7 +53,12 @@ export function toIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
-/** Creates date formatters. Timestamps use the phone's time zone, unless passed as a TZDate. */
+/** Returns the number of calendar days from `value` to today. */
+export function countDaysSince(value: DateValue): number {
+  return differenceInCalendarDays(new Date(), toDate(value));
+}
+
+/** Creates date formatters. Timestamps use the phone's time zone. */
 export function createDateFormatters(language: Language) {
   const t = i18n.getFixedT(language);
 
@@ -81,7 +86,7 @@ export function createDateFormatters(language: Language) {
 
   /** "Today", "Yesterday" or a short date. */
   function formatRelativeDay(value: DateValue): string {
-    const dayCount = differenceInCalendarDays(new Date(), toDate(value));
+    const dayCount = countDaysSince(value);
     if (dayCount === 0) return t('time.today');
     return dayCount === 1 ? t('time.yesterday') : formatShortDate(value);
   }
@@ -91,7 +96,7 @@ export function createDateFormatters(language: Language) {
     const minuteCount = differenceInMinutes(new Date(), toDate(value));
     if (minuteCount < 1) return t('time.justNow');
     if (minuteCount < MINUTES_PER_HOUR) return t('time.minutesAgo', { count: minuteCount });
-    if (differenceInCalendarDays(new Date(), toDate(value)) > 0) return formatRelativeDay(value);
+    if (countDaysSince(value) > 0) return formatRelativeDay(value);
     return t('time.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
   }
 

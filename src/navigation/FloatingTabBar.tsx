@@ -5,7 +5,7 @@ import {
 import { BlurView } from 'expo-blur';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme, View, type ViewStyle } from 'react-native';
 
 import { CountBadge } from '@/components/primitives/CountBadge';
 import { Icon } from '@/components/primitives/Icon';
@@ -29,6 +29,8 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isDark = useColorScheme() === 'dark';
 
+  const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
+
   function selectTab(route: (typeof state.routes)[number]) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name, route.params);
@@ -37,7 +39,10 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   return (
     <View
       className="absolute bottom-0 left-0 right-0 px-[5%]"
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+      style={[
+        { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) },
+        focusedOptions?.tabBarStyle as ViewStyle,
+      ]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View

@@ -1,7 +1,9 @@
+import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
+import { MyFlowsScreen } from '@/screens/MyFlows/MyFlowsScreen';
+
 import { FloatingTabBar } from './FloatingTabBar';
 import { settingsTab } from './groups/accountScreens';
 import { leaveTab } from './groups/leaveScreens';
-import { listTabs } from './groups/listScreens';
 import { Tab } from './navigators';
 
 export function TabNavigator() {
@@ -10,7 +12,9 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
-      {listTabs}
+      <Tab.Screen name="Home" component={DashboardScreen} />
+      
+      <Tab.Screen name="MyFlows" component={MyFlowsScreen} />
       {leaveTab}
       {settingsTab}
     </Tab.Navigator>

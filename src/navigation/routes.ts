@@ -1,12 +1,13 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type MyFlowsStatus = 'draft' | 'pending' | 'completed' | 'rejected';
 
 export type TabParamList = {
   Home: undefined;
-  Inbox: undefined;
-  MyFlows: { status?: MyFlowsStatus } | undefined;
+  Inbox: { kind?: 'flow' | 'leave'; formId?: string } | undefined;
+  MyFlows: { status?: MyFlowsStatus; formId?: string; startDate?: string } | undefined;
   Leave: undefined;
   Settings: undefined;
 };
@@ -25,7 +26,7 @@ export type RootStackParamList = {
   AttachmentViewer: {
     attachment: { id: string; name: string; mimeType: string; sizeBytes: number };
   };
-  History: { startDate?: string; endDate?: string } | undefined;
+  History: undefined;
   Management: undefined;
   ApplyLeave: undefined;
   LeaveDetail: { requestId: string; fromInbox?: boolean };
@@ -41,10 +42,14 @@ export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStac
   Name
 >;
 
-// Types `useNavigation()` everywhere.
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+// Types `useNavigation()` everywhere. A tab is reachable by its own name only from another tab.
 declare global {
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends RootStackParamList {}
+    interface RootParamList extends RootStackParamList, TabParamList {}
   }
 }

@@ -12,7 +12,7 @@ interface ChipGroupProps<Value> {
   isOnCard?: boolean;
 }
 
-export function ChipGroup<Value extends string | null>({
+export function ChipGroup<Value extends string | null | undefined>({
   label,
   options,
   value,

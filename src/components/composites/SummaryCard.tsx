@@ -8,25 +8,20 @@ interface SummaryCardProps {
   label: string;
   figure: string;
   description: string;
-  actionLabel?: string;
   onPress: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
-/** The screen's most important figure, on navy. The whole card is one control. */
-export function SummaryCard({
-  label,
-  figure,
-  description,
-  actionLabel,
-  onPress,
-}: SummaryCardProps) {
+/** The screen's most important figure, on navy. */
+export function SummaryCard({ label, figure, description, onPress, action }: SummaryCardProps) {
   return (
-    <Touchable
-      aria-label={`${label}: ${figure}. ${description}`}
-      onPress={onPress}
-      className="flex-row flex-wrap items-center justify-between gap-3 rounded-card bg-summary-card p-5"
-    >
-      <View className="grow basis-32">
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3 rounded-card bg-summary-card p-5">
+      <Touchable
+        aria-label={`${label}: ${figure}`}
+        accessibilityHint={description}
+        onPress={onPress}
+        className="max-w-full grow"
+      >
         <Typography variant="detail" weight="bold" color="onSummaryCardMuted">
           {label}
         </Typography>
@@ -36,15 +31,19 @@ export function SummaryCard({
         <Typography variant="detail" color="onSummaryCardMuted">
           {description}
         </Typography>
-      </View>
-      {actionLabel ? (
-        <View className="min-h-touch flex-row items-center gap-2 rounded-full bg-on-summary-card px-5">
+      </Touchable>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          onPress={action.onPress}
+          className="flex-row items-center gap-2 rounded-full bg-on-summary-card px-5 py-2"
+        >
           <Typography variant="label" color="summaryCard">
-            {actionLabel}
+            {action.label}
           </Typography>
           <Icon name="arrow-forward" size={18} color="summaryCard" />
-        </View>
-      ) : null}
-    </Touchable>
+        </Touchable>
+      )}
+    </View>
   );
 }

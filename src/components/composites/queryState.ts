@@ -8,7 +8,6 @@ export interface QueryState {
 
 export interface PagedQueryState extends QueryState {
   hasNextPage?: boolean;
-  isFetching?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;

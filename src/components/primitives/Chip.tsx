@@ -12,6 +12,7 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** Tints an unselected chip, which would otherwise be invisible on a card or a sheet. */
   isOnCard?: boolean;
+  'aria-label'?: string;
 }
 
 export function Chip({
@@ -21,13 +22,14 @@ export function Chip({
   role = 'radio',
   trailingIcon,
   isOnCard = false,
+  'aria-label': accessibleName = label,
 }: ChipProps) {
   const unselectedClass = isOnCard ? 'bg-neutral-tint' : 'bg-card';
   const color = isSelected ? 'onSelected' : 'neutral';
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       className="max-w-full justify-center"

@@ -1,7 +1,11 @@
-import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
+import { HistoryScreen } from '@/screens/History/HistoryScreen';
+import { StartFlowScreen } from '@/screens/StartFlow/StartFlowScreen';
 
-import { Tab } from '../navigators';
+import { Stack } from '../navigators';
 
-export const listTabs = <Tab.Screen name="Home" component={DashboardScreen} />;
-
-export const listScreens = <></>;
+export const listScreens = (
+  <>
+    <Stack.Screen name="StartFlow" component={StartFlowScreen} />
+    <Stack.Screen name="History" component={HistoryScreen} />
+  </>
+);

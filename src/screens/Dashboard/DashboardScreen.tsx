@@ -1,6 +1,26 @@
 import { DetailLayout } from '@/components/layouts/DetailLayout';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDashboard } from '@/hooks/useDashboard';
+
+import { AwaitingCard } from './components/AwaitingCard';
+import { CountTiles } from './components/CountTiles';
+import { DashboardHeader } from './components/DashboardHeader';
+import { DashboardSkeleton } from './components/DashboardSkeleton';
+import { FlowsInProgress } from './components/FlowsInProgress';
+import { Shortcuts } from './components/Shortcuts';
 
 export function DashboardScreen() {
-  return <DetailLayout isTabRoot title={useCurrentUser().name} />;
+  const query = useDashboard();
+  const dashboard = query.data;
+  return (
+    <DetailLayout header={<DashboardHeader />} query={query} skeleton={<DashboardSkeleton />}>
+      {dashboard && (
+        <>
+          <AwaitingCard dashboard={dashboard} />
+          <CountTiles dashboard={dashboard} />
+          <Shortcuts />
+          <FlowsInProgress flows={dashboard.flowsInProgress} />
+        </>
+      )}
+    </DetailLayout>
+  );
 }

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/composites/Banner';
+import { ConfirmationSheet } from '@/components/composites/ConfirmationSheet';
+import { showToast } from '@/components/composites/Toast';
+import { useDeleteDraft } from '@/hooks/useDrafts';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import type { MyFlowsItem } from '../useMyFlows';
+
+interface DeleteDraftSheetProps {
+  draft: MyFlowsItem;
+  onClosed: () => void;
+}
+
+/** Opens when it is mounted. */
+export function DeleteDraftSheet({ draft, onClosed }: DeleteDraftSheetProps) {
+  const { t } = useTranslation(['lists', 'common']);
+  const [isOpen, setIsOpen] = useState(true);
+  const isOnline = useIsOnline();
+  const deletion = useDeleteDraft();
+  const getErrorMessage = useErrorMessage();
+
+  function handleDeleted() {
+    setIsOpen(false);
+    showToast(t('myFlows.deleted'));
+  }
+
+  return (
+    <ConfirmationSheet
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+      onClosed={onClosed}
+      title={t('myFlows.deleteTitle')}
+      description={t('myFlows.deleteDescription', { name: draft.title || draft.formName })}
+      confirmLabel={t('myFlows.deleteDraft')}
+      onConfirm={() => deletion.mutate(draft.id, { onSuccess: handleDeleted })}
+      isLoading={deletion.isPending}
+      isConfirmDisabled={!isOnline}
+      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+    >
+      {!isOnline && (
+        <Banner tone="neutral" icon="cloud-offline-outline" message={t('common:needsConnection')} />
+      )}
+    </ConfirmationSheet>
+  );
+}
