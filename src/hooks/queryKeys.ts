@@ -16,7 +16,6 @@ export const queryKeys = {
   inboxList: (filters: object) => ['inbox', filters],
 
   formList: ['forms', 'list'],
-  filterableForms: ['forms', 'list', 'all'],
   form: (formId: string) => ['forms', 'detail', formId],
   routePreview: (formId: string, amounts: object) => ['forms', 'route', formId, amounts],
   openedDraft: (flowId: string) => ['openedDraft', flowId],

@@ -1,4 +1,4 @@
-import type { Profile } from '@/services/generated';
+import type { NotificationItem, Profile } from '@/services/generated';
 
 export function createProfile(overrides: Partial<Profile> = {}): Profile {
   return {
@@ -12,6 +12,23 @@ export function createProfile(overrides: Partial<Profile> = {}): Profile {
     mailNotificationsEnabled: true,
     mustChangePassword: false,
     organization: { name: 'Alder & Finch', timeZone: 'Europe/London', weekendDays: [6, 7] },
+    ...overrides,
+  };
+}
+
+export function createNotification(overrides: Partial<NotificationItem> = {}): NotificationItem {
+  return {
+    id: 'notification-1',
+    kind: 'step_assigned',
+    refType: 'flow',
+    refId: 'flow-1',
+    actor: { id: 'user-daniel', name: 'Daniel Reyes' },
+    subject: 'Expense claim',
+    flowNumber: 1042,
+    outcome: null,
+    itemCount: null,
+    isRead: false,
+    createdAt: new Date().toISOString(),
     ...overrides,
   };
 }
