@@ -6,9 +6,9 @@ from countersign.auth.dependencies import CurrentDevice, CurrentUser
 from countersign.auth.schemas import Colleague, OrganizationSummary, Profile, ProfileUpdate
 from countersign.core.database import SessionDependency
 from countersign.core.pagination import TEXT_CURSOR, Page, PageDependency, build_page, decode_cursor
-from countersign.core.search import SearchTextQuery, contains_search_text
+from countersign.core.search import SearchTextQuery
 from countersign.users.models import User
-from countersign.users.queries import HAS_ACTIVE_REPORTS
+from countersign.users.queries import HAS_ACTIVE_REPORTS, matches_name_or_email
 from countersign.users.schemas import UserSummary
 
 router = APIRouter(tags=["users"])
@@ -64,7 +64,7 @@ async def list_colleagues(
         .limit(page.row_limit)
     )
     if search_text:
-        statement = statement.where(contains_search_text(User.name + " " + User.email, search_text))
+        statement = statement.where(matches_name_or_email(search_text))
     if page.cursor:
         statement = statement.where(tuple_(User.name, User.id) > decode_cursor(page.cursor, TEXT_CURSOR))
     rows = (await session.execute(statement)).all()

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.clock import get_now
 from countersign.core.database import Base
+from countersign.core.search import create_search_index
 
 DEFAULT_WEEKEND_DAYS = (6, 7)
 
@@ -41,6 +42,8 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("manager_id <> id", name="manager_is_another_user"),
         Index(None, "organization_id", "name", "id"),
+        create_search_index("ix_users_name_search", column_name="name"),
+        create_search_index("ix_users_email_search", column_name="email"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

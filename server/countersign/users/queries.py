@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from countersign.core.search import contains_search_text
 from countersign.users.models import User
 
 # key_share=True renders FOR NO KEY UPDATE, which does not block inserts of rows that reference the user.
@@ -12,6 +13,10 @@ HAS_ACTIVE_REPORTS = select(exists().where(User.manager_id == bindparam("user_id
 
 def normalize_email(email: str) -> str:
     return email.strip().lower()
+
+
+def matches_name_or_email(search_text: str) -> ColumnElement[bool]:
+    return contains_search_text(User.name, search_text) | contains_search_text(User.email, search_text)
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:

@@ -65,6 +65,11 @@ def create_users() -> None:
     )
     op.create_index("ix_users_manager_id", "users", ["manager_id"])
     op.create_index("ix_users_organization_id_name_id", "users", ["organization_id", "name", "id"])
+    for column_name in ("name", "email"):
+        op.execute(
+            f"CREATE INDEX ix_users_{column_name}_search ON users"
+            f" USING gin (normalize_search_text({column_name}) gin_trgm_ops)"
+        )
     op.create_foreign_key(None, "organizations", "users", ["fallback_approver_id"], ["id"])
 
 
