@@ -25,17 +25,18 @@ def unescape_formula(text: str) -> str:
     return text.removeprefix("'") if FORMULA_PATTERN.match(text) else text
 
 
-async def stream_csv(header: Sequence[str], rows: AsyncIterable[Sequence[Cell]]) -> CsvChunks:
+async def stream_csv(header: Sequence[str], rows: AsyncIterable[Sequence[Cell]] | None = None) -> CsvChunks:
     # Excel reads a file without the BOM in the system's legacy code page.
     yield codecs.BOM_UTF8
     buffer = io.StringIO()
     # Quoting all text keeps "a;=1+1" in one cell where the spreadsheet's separator is a semicolon.
     writer = csv.writer(buffer, quoting=csv.QUOTE_NONNUMERIC)
     writer.writerow(map(escape_formula, header))
-    async for row in rows:
-        writer.writerow(escape_formula(cell) if isinstance(cell, str) else cell for cell in row)
-        if buffer.tell() >= CHUNK_CHARACTER_COUNT:
-            yield buffer.getvalue().encode()
-            buffer.seek(0)
-            buffer.truncate()
+    if rows is not None:
+        async for row in rows:
+            writer.writerow(escape_formula(cell) if isinstance(cell, str) else cell for cell in row)
+            if buffer.tell() >= CHUNK_CHARACTER_COUNT:
+                yield buffer.getvalue().encode()
+                buffer.seek(0)
+                buffer.truncate()
     yield buffer.getvalue().encode()

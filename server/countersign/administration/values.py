@@ -1,18 +1,24 @@
-"""Parsers for values that an administrator types or imports. Each raises ValueError with a message for them."""
+"""Parsers for typed and imported values. Each raises ValueError with a message for the administrator."""
 
 import re
+import unicodedata
 from collections.abc import Iterable
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Annotated
 
 from dateutil import parser as date_parser
+from email_validator import EmailNotValidError, validate_email
+from pydantic import BeforeValidator, Field
 
-MIN_YEAR = 2000
-MAX_YEAR = 2100
+from countersign.core.dates import MAX_YEAR, MIN_YEAR
+from countersign.users.queries import normalize_email
+
 MAX_DAY_COUNT = 366
+MAX_NAME_LENGTH = 200
 
-DAYS_PATTERN = re.compile(r"[+-]?(\d{1,3}([.,]\d*)?|[.,]\d+)")
+DAYS_PATTERN = re.compile(r"\+?(\d{1,3}([.,]\d*)?|[.,]\d+)")
 YEAR_FIRST_PATTERN = re.compile(r"\D*\d{4}")
 # dateutil fills a missing part from its default, so a complete date is one that is equal under both.
 DEFAULT_DATETIMES = (datetime.fromisoformat("2000-01-01"), datetime.fromisoformat("2004-03-03"))
@@ -27,23 +33,40 @@ class DateOrder(StrEnum):
     MONTH_FIRST = "month_first"
 
 
-def parse_day_change(text: str) -> Decimal:
-    """Parse a signed number of days. No count reaches 1,000, so a comma is always the decimal separator."""
-    number_text = text.strip().replace("−", "-")
-    if not DAYS_PATTERN.fullmatch(number_text):
-        raise ValueError(f"“{text}” is not a number of days. Use a number such as 25 or 12.5.")
-    days = Decimal(number_text.replace(",", "."))
-    if abs(days) > MAX_DAY_COUNT:
-        raise ValueError(f"“{text}” is more than {MAX_DAY_COUNT} days.")
-    if days != round(days, 2):
-        raise ValueError(f"“{text}” has more than two decimals.")
-    return days
+def clean_text(text: str) -> str:
+    """Collapse whitespace, drop zero-width spaces and compose accents."""
+    visible_text = text.replace("\u200b", "").replace("\ufeff", "")
+    return unicodedata.normalize("NFC", " ".join(visible_text.split()))
+
+
+def parse_name(text: str) -> str:
+    name = clean_text(text)
+    if not name:
+        raise ValueError("The name is missing.")
+    if len(name) > MAX_NAME_LENGTH:
+        raise ValueError(f"The name is longer than {MAX_NAME_LENGTH} characters.")
+    return name
+
+
+def parse_email(text: str) -> str:
+    if not text.strip():
+        raise ValueError("The email address is missing.")
+    try:
+        validate_email(text.strip(), check_deliverability=False)
+    except EmailNotValidError as error:
+        raise ValueError(f"“{text}” is not an email address.") from error
+    return normalize_email(text)
 
 
 def parse_days(text: str) -> Decimal:
-    days = parse_day_change(text)
-    if days < 0:
-        raise ValueError(f"“{text}” is negative. Use 0 or more days.")
+    """No count of days reaches 1,000, so a comma is always the decimal separator."""
+    if not DAYS_PATTERN.fullmatch(text.strip()):
+        raise ValueError(f"“{text}” is not a number of days. Use 0 or more, such as 25 or 12.5.")
+    days = Decimal(text.replace(",", "."))
+    if days > MAX_DAY_COUNT:
+        raise ValueError(f"“{text}” is more than {MAX_DAY_COUNT} days.")
+    if days != round(days, 2):
+        raise ValueError(f"“{text}” has more than two decimals.")
     return days
 
 
@@ -103,3 +126,10 @@ def _read_date(text: str) -> dict[DateOrder, date]:
         if day == other_day and not is_swapped and MIN_YEAR <= day.year <= MAX_YEAR:
             readings[order] = day
     return readings
+
+
+Name = Annotated[str, BeforeValidator(parse_name)]
+Email = Annotated[str, BeforeValidator(parse_email)]
+Days = Annotated[Decimal, BeforeValidator(parse_days)]
+Year = Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR)]
+TypedDate = Annotated[date, BeforeValidator(lambda text: parse_date(text, None))]

@@ -1,0 +1,1 @@
+"""The administrator's server-rendered pages at /admin."""

@@ -31,7 +31,8 @@ def test_ambiguous_date_names_both_readings():
 
 
 @pytest.mark.parametrize(
-    ("order", "expected"), [(DateOrder.DAY_FIRST, date(2027, 4, 3)), (DateOrder.MONTH_FIRST, date(2027, 3, 4))]
+    ("order", "expected"),
+    [(DateOrder.DAY_FIRST, date(2027, 4, 3)), (DateOrder.MONTH_FIRST, date(2027, 3, 4))],
 )
 def test_order_resolves_an_ambiguous_date(order, expected):
     assert parse_date("03/04/2027", order) == expected

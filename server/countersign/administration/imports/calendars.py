@@ -7,7 +7,8 @@ from dateutil.rrule import rrulestr
 from icalendar import Calendar, Event, vRecur
 
 from countersign.administration.errors import UnreadableFileError
-from countersign.administration.imports.tables import MAX_ROW_COUNT, Row, Table, clean_text, decode_text
+from countersign.administration.imports.tables import MAX_ROW_COUNT, Row, Table, decode_text
+from countersign.administration.values import clean_text
 
 MAX_EVENT_DAY_COUNT = 366
 TIME_RULE_PARTS = ("BYHOUR", "BYMINUTE", "BYSECOND")
@@ -74,8 +75,9 @@ def _expand_rule(rule: vRecur, first_day: date, year: int) -> Iterator[date]:
     if rule.get("INTERVAL", [1])[0] < 1:
         raise ValueError("INTERVAL must be at least 1")
     day_rule = vRecur({part: value for part, value in rule.items() if part not in TIME_RULE_PARTS})
+    rule_text = day_rule.to_ical().decode()  # type: ignore[no-untyped-call]
     start = datetime.combine(first_day, time.min)
-    for occurrence in rrulestr(day_rule.to_ical().decode(), dtstart=start, ignoretz=True):
+    for occurrence in rrulestr(rule_text, dtstart=start, ignoretz=True):
         if occurrence.year > year:
             return
         yield occurrence.date()

@@ -3,7 +3,6 @@
 import csv
 import io
 import re
-import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -17,6 +16,7 @@ from pydantic import BaseModel
 
 from countersign.administration.csv_export import unescape_formula
 from countersign.administration.errors import UnreadableFileError
+from countersign.administration.values import clean_text
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_FILE_BYTES
@@ -60,12 +60,6 @@ def decode_text(content: bytes) -> str:
         row_number = text.count("\n", 0, text.index("\0")) + 1
         raise UnreadableFileError(f"Row {row_number} is not text. Save the file as “CSV UTF-8” or as .xlsx.")
     return text
-
-
-def clean_text(text: str) -> str:
-    """Collapse whitespace, drop zero-width spaces and compose accents."""
-    visible_text = text.replace("\u200b", "").replace("\ufeff", "")
-    return unicodedata.normalize("NFC", " ".join(visible_text.split()))
 
 
 def read_csv_table(content: bytes, columns: Sequence[Column]) -> Table:

@@ -4,7 +4,9 @@ const DEBOUNCE_MILLISECONDS = 150;
 
 async function loadSuggestions(input) {
   const searchText = input.value;
-  const response = await fetch(`${input.dataset.suggestionsUrl}?${new URLSearchParams({ search: searchText })}`);
+  const response = await fetch(
+    `${input.dataset.suggestionsUrl}?${new URLSearchParams({ search: searchText })}`,
+  );
   if (!response.ok || response.redirected) return;
   const people = await response.json();
   if (input.value === searchText) {

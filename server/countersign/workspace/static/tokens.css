@@ -1,9 +1,29 @@
 /* The design tokens of the phone app (src/theme/tokens). */
 
-@font-face { font-family: Mulish; font-weight: 400; font-display: swap; src: url('fonts/Mulish_400Regular.ttf'); }
-@font-face { font-family: Mulish; font-weight: 600; font-display: swap; src: url('fonts/Mulish_600SemiBold.ttf'); }
-@font-face { font-family: Mulish; font-weight: 700; font-display: swap; src: url('fonts/Mulish_700Bold.ttf'); }
-@font-face { font-family: Mulish; font-weight: 800; font-display: swap; src: url('fonts/Mulish_800ExtraBold.ttf'); }
+@font-face {
+  font-family: Mulish;
+  font-weight: 400;
+  font-display: swap;
+  src: url('fonts/Mulish_400Regular.ttf');
+}
+@font-face {
+  font-family: Mulish;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/Mulish_600SemiBold.ttf');
+}
+@font-face {
+  font-family: Mulish;
+  font-weight: 700;
+  font-display: swap;
+  src: url('fonts/Mulish_700Bold.ttf');
+}
+@font-face {
+  font-family: Mulish;
+  font-weight: 800;
+  font-display: swap;
+  src: url('fonts/Mulish_800ExtraBold.ttf');
+}
 
 :root {
   color-scheme: light dark;
@@ -50,9 +70,27 @@
   --radius-pill: 999px;
 }
 
-.tone-accent { --tone: var(--accent); --tone-tint: var(--accent-tint); }
-.tone-success { --tone: var(--success); --tone-tint: var(--success-tint); }
-.tone-warning { --tone: var(--warning); --tone-tint: var(--warning-tint); }
-.tone-danger { --tone: var(--danger); --tone-tint: var(--danger-tint); }
-.tone-info { --tone: var(--info); --tone-tint: var(--info-tint); }
-.tone-neutral { --tone: var(--neutral); --tone-tint: var(--neutral-tint); }
+.tone-accent {
+  --tone: var(--accent);
+  --tone-tint: var(--accent-tint);
+}
+.tone-success {
+  --tone: var(--success);
+  --tone-tint: var(--success-tint);
+}
+.tone-warning {
+  --tone: var(--warning);
+  --tone-tint: var(--warning-tint);
+}
+.tone-danger {
+  --tone: var(--danger);
+  --tone-tint: var(--danger-tint);
+}
+.tone-info {
+  --tone: var(--info);
+  --tone-tint: var(--info-tint);
+}
+.tone-neutral {
+  --tone: var(--neutral);
+  --tone-tint: var(--neutral-tint);
+}

@@ -82,7 +82,9 @@ def test_row_past_the_limit_is_refused():
 
 
 def test_xlsx_is_read_from_the_sheet_that_has_the_header():
-    content = create_workbook([["Notes"]], [["Staff"], [], ["Name", "Email"], ["Zoë Ng", "zoe@alder.example"]])
+    content = create_workbook(
+        [["Notes"]], [["Staff"], [], ["Name", "Email"], ["Zoë Ng", "zoe@alder.example"]]
+    )
 
     assert [row.cells for row in read_xlsx_table(content, COLUMNS).rows] == EXPECTED_CELLS
 

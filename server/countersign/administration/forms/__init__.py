@@ -1,0 +1,1 @@
+"""Drafting and publishing of forms."""

@@ -1,0 +1,1 @@
+"""Leave types and the balances of many people at once."""

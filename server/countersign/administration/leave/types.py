@@ -1,0 +1,65 @@
+from uuid import UUID, uuid4
+
+from pydantic import BaseModel
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from countersign.administration.changes import assign_attributes, lock_administration, record_change
+from countersign.administration.errors import RefusalError
+from countersign.administration.values import Days, Name
+from countersign.core.errors import NotFoundError
+from countersign.leave.models import LeaveType
+from countersign.leave.queries import list_leave_types
+from countersign.users.models import User
+
+
+class LeaveTypeInput(BaseModel):
+    name: Name
+    default_entitlement: Days
+    max_carry_over: Days
+    allow_half_day: bool = False
+
+
+async def get_leave_type(session: AsyncSession, administrator: User, leave_type_id: UUID) -> LeaveType:
+    leave_type = await session.get(LeaveType, leave_type_id)
+    if leave_type is None or leave_type.organization_id != administrator.organization_id:
+        raise NotFoundError
+    return leave_type
+
+
+async def save_leave_type(
+    session: AsyncSession, administrator: User, leave_type_id: UUID | None, values: LeaveTypeInput
+) -> None:
+    """Update the leave type, or add one if `leave_type_id` is None."""
+    await lock_administration(session, administrator)
+    other_types = [
+        item
+        for item in await list_leave_types(session, administrator.organization_id)
+        if item.id != leave_type_id
+    ]
+    if any(item.name.casefold() == values.name.casefold() for item in other_types):
+        raise RefusalError("There is already a leave type with this name.", field="name")
+
+    if leave_type_id is None:
+        leave_type = LeaveType(
+            id=uuid4(),
+            organization_id=administrator.organization_id,
+            position=max((item.position for item in other_types), default=-1) + 1,
+            **values.model_dump(),
+        )
+        session.add(leave_type)
+        record_change(session, administrator, "leave_type.created", leave_type.id, **values.model_dump())
+        return
+    leave_type = await get_leave_type(session, administrator, leave_type_id)
+    if differences := assign_attributes(leave_type, **values.model_dump()):
+        record_change(session, administrator, "leave_type.updated", leave_type.id, **differences)
+
+
+async def move_leave_type_up(session: AsyncSession, administrator: User, leave_type_id: UUID) -> None:
+    await lock_administration(session, administrator)
+    leave_type = await get_leave_type(session, administrator, leave_type_id)
+    leave_types = list(await list_leave_types(session, administrator.organization_id))
+    index = leave_types.index(leave_type)
+    leave_types.insert(max(index - 1, 0), leave_types.pop(index))
+    for position, item in enumerate(leave_types):
+        item.position = position
+    record_change(session, administrator, "leave_type.moved_up", leave_type.id)

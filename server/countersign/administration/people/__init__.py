@@ -1,0 +1,1 @@
+"""Accounts, reporting lines and invitations."""

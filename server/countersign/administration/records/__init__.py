@@ -1,0 +1,1 @@
+"""The audit log, pending flows and CSV exports."""
