@@ -14,7 +14,6 @@ MIME_TYPES = {
     ".png": "image/png",
     ".gif": "image/gif",
     ".webp": "image/webp",
-    ".heic": "image/heic",
     ".pdf": "application/pdf",
     ".doc": "application/msword",
     ".xls": "application/vnd.ms-excel",

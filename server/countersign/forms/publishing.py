@@ -10,9 +10,11 @@ from countersign.forms.schemas import FormDefinition
 from countersign.users.models import User
 
 
-async def create_form(session: AsyncSession, actor: User, definition: FormDefinition) -> Form:
+async def create_form(
+    session: AsyncSession, actor: User, definition: FormDefinition, *, form_id: UUID | None = None
+) -> Form:
     await check_approvers_exist(session, actor, definition)
-    form = Form(id=uuid4(), organization_id=actor.organization_id, version=0)
+    form = Form(id=form_id or uuid4(), organization_id=actor.organization_id, version=0)
     await add_form_version(session, actor, form, definition)
     return form
 
