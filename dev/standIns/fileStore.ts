@@ -81,6 +81,10 @@ export const fileStore: FileStore = {
 
   readBase64: async (uri) => getBase64(await readDataUrl(await fetchBlob(uri))),
 
+  async verifyImage(uri) {
+    await createImageBitmap(await fetchBlob(uri));
+  },
+
   async readAssetText(assetModule) {
     return (await fetchResponse(Asset.fromModule(assetModule).uri)).text();
   },

@@ -35,6 +35,8 @@ export interface FileStore {
     file: Omit<LocalFile, 'sizeBytes'>,
   ): Promise<void>;
   readBase64(uri: string): Promise<string>;
+  /** Rejects if the file is not an image that the device can decode. */
+  verifyImage(uri: string): Promise<void>;
   /** Reads a text asset of the app, given the value of its import. */
   readAssetText(assetModule: number): Promise<string>;
 }

@@ -11,7 +11,6 @@ export const flowDetail = {
     yes: 'Yes',
     no: 'No',
     rating: '{{rating}} out of 5',
-    notProvided: 'Not provided',
     total: 'Total',
     columnTotal: 'Total · {{column}}',
     row: 'Row {{number}}',

@@ -13,7 +13,6 @@ export const flowDetail: typeof english = {
     yes: 'Có',
     no: 'Không',
     rating: '{{rating}} trên 5',
-    notProvided: 'Không cung cấp',
     total: 'Tổng',
     columnTotal: 'Tổng · {{column}}',
     row: 'Dòng {{number}}',

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File } from 'expo-file-system';
+import { Image } from 'react-native';
 
 import type { FileStore } from '../fileStore';
 import {
@@ -67,6 +68,10 @@ export const fileStore: FileStore = {
   },
 
   readBase64: (uri) => new File(uri).base64(),
+
+  async verifyImage(uri) {
+    await Image.getSize(uri);
+  },
 
   async readAssetText(assetModule) {
     const asset = await Asset.fromModule(assetModule).downloadAsync();

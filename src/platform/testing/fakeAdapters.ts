@@ -44,6 +44,7 @@ function createFakeFileStore() {
         formData.append(partName, file.name),
     ),
     readBase64: jest.fn(async (uri: string) => Buffer.from(uri).toString('base64')),
+    verifyImage: jest.fn(async () => {}),
     readAssetText: jest.fn(async () => '<html></html>'),
   };
 }

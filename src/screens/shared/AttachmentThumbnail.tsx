@@ -7,7 +7,7 @@ import { useAttachmentUri } from '@/hooks/useAttachmentUri';
 import { isImage, isPdf, type AttachmentFile } from '@/services/attachmentDownloads';
 import type { Tone } from '@/theme/colors';
 
-const SPREADSHEET_TYPE_PATTERN = /spreadsheet|excel|csv/;
+const SPREADSHEET_TYPE_PATTERN = /spreadsheet|excel/;
 const PRESENTATION_TYPE_PATTERN = /presentation|powerpoint/;
 
 export function getAttachmentIcon(attachment: AttachmentFile): { icon: IconName; tone: Tone } {

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '@/components/composites/ConfirmationSheet';
+import { useFlowCache } from '@/hooks/useFlow';
+import { useRequestAction } from '@/screens/shared/useRequestAction';
+import { cancelFlow } from '@/services/flowDetail';
+
+interface CancelSheetProps {
+  flowId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CancelSheet({ flowId, isOpen, onClose }: CancelSheetProps) {
+  const { t } = useTranslation('flowDetail', { keyPrefix: 'cancel' });
+  const { storeFlow, reloadFlow } = useFlowCache();
+  const action = useRequestAction({
+    sendRequest: () => cancelFlow(flowId).then(storeFlow),
+    successMessage: t('done'),
+    onClose,
+    onReload: () => reloadFlow(flowId),
+  });
+
+  return (
+    <ConfirmationSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('title')}
+      description={t('description')}
+      confirmLabel={t('label')}
+      cancelLabel={t('keep')}
+      isLoading={action.isSubmitting}
+      error={action.error}
+      onConfirm={() => action.submit()}
+    />
+  );
+}
