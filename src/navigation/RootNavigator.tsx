@@ -49,7 +49,11 @@ export function RootNavigator({ onReady }: { onReady?: () => void }) {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // Opens a deep link that started the app once the user has signed in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
         {SCREENS_BY_PHASE[phase]}
       </Stack.Navigator>
     </NavigationContainer>
