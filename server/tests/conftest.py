@@ -6,10 +6,12 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import event, text
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from countersign.auth.hashing import hash_secret
 from countersign.core.database import Base, create_pooled_engine, create_session_factory
 from countersign.core.migration import migrate_database
 from countersign.main import create_app
 from countersign.realtime.events import Event
+from dev.accounts import PASSWORD
 from dev.databases import add_database_suffix, create_database
 from dev.settings import DevSettings, get_fixed_code
 from tests.factories import create_organization, create_user
@@ -109,10 +111,8 @@ async def client(app):
 def mail_server(settings):
     """A loopback SMTP server that the settings point to. Its messages attribute lists what it accepted."""
     settings.smtp_port = find_free_port()
-    server = MailServer(settings.smtp_port)
-    server.start()
-    yield server
-    server.stop()
+    with MailServer(settings.smtp_port) as server:
+        yield server
 
 
 @pytest.fixture
@@ -153,6 +153,17 @@ def published_events(engine):
 @pytest.fixture
 async def organization(session):
     return await create_organization(session)
+
+
+@pytest.fixture(scope="session")
+async def password_hash():
+    return await hash_secret(PASSWORD)
+
+
+@pytest.fixture
+async def user(session, organization, password_hash):
+    """A user who can sign in with the password of dev/accounts.json."""
+    return await create_user(session, organization, password_hash=password_hash)
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ from countersign.core.clock import get_now
 from countersign.core.mail import Mail, send_mail
 from countersign.core.tasks import celery_app, get_worker_settings, run_with_session, schedule_task
 
-CODE_MAIL_RETRY_SECONDS = 10
+CODE_MAIL_RETRY_SECONDS = 5
 
 
 # A retry inherits the task's expiry, which is that of its challenge.

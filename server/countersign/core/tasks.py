@@ -1,6 +1,7 @@
 """The Celery app, and the functions that connect its synchronous tasks to asynchronous code."""
 
 import asyncio
+import ssl
 from collections.abc import Awaitable, Callable, Mapping
 from datetime import datetime
 from typing import Annotated, Any, Protocol, TypeVar
@@ -61,9 +62,12 @@ TaskQueueDependency = Annotated[TaskQueue, Depends(get_task_queue)]
 
 
 def configure_celery(settings: Settings) -> None:
+    uses_tls = settings.redis_url.startswith("rediss://")
     celery_app.conf.update(
         countersign_settings=settings,
         broker_url=settings.redis_url,
+        # Without this, kombu accepts any certificate on a rediss:// address.
+        broker_use_ssl={"ssl_cert_reqs": ssl.CERT_REQUIRED} if uses_tls else None,
         broker_connection_timeout=BROKER_TIMEOUT_SECONDS,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,

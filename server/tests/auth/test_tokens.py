@@ -18,7 +18,9 @@ async def test_malformed_token_returns_401(client):
     assert get_error(await get_profile(client, "a.b.c")) == (401, "session_ended")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [(jwt.Key.from_secret("another-key" * 4, "HS256"), "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("another-key" * 4, "HS256"), "HS256"), (None, "none")]
+)
 async def test_token_without_our_signature_returns_401(client, user, key, algorithm):
     payload = jwt.decode(get_token(user), options={"verify_signature": False})
 

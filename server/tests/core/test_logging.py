@@ -7,12 +7,11 @@ import structlog
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
-from countersign.auth.hashing import hash_secret
 from countersign.core.logging import configure_logging
 from dev.accounts import PASSWORD
 from dev.settings import FIXED_CODE
 from tests.auth.requests import get_error, log_in, sign_in
-from tests.factories import create_user, get_bearer_headers
+from tests.factories import get_bearer_headers
 
 
 @pytest.fixture
@@ -27,11 +26,6 @@ def read_log():
     yield stream.getvalue
     logging.basicConfig(handlers=previous_handlers, level=previous_level, force=True)
     structlog.reset_defaults()
-
-
-@pytest.fixture
-async def user(session, organization):
-    return await create_user(session, organization, password_hash=await hash_secret(PASSWORD))
 
 
 async def test_request_is_logged_under_the_id_of_its_response(client, read_log):
