@@ -44,7 +44,8 @@ export function useLeaveUploads(requestId: string): UploadQueue {
   );
   useRunUploads(queue);
   useEffect(
-    () => () => void Promise.allSettled(queue.uploads.map(({ id }) => fileStore.deleteKeptFile(id))),
+    () => () =>
+      void Promise.allSettled(queue.uploads.map(({ id }) => fileStore.deleteKeptFile(id))),
     [queue, fileStore],
   );
   return queue;

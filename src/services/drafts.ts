@@ -1,7 +1,7 @@
 import type { FormValues } from '@/forms/fields';
 
 import { apiClient } from './client';
-import type { FlowDetail } from './generated';
+import type { FlowDetail, FormDetail, RoutePreview } from './generated';
 
 interface DraftContent {
   formId: string;
@@ -9,8 +9,19 @@ interface DraftContent {
   values: FormValues;
 }
 
-export async function putDraft(flowId: string, content: DraftContent): Promise<void> {
-  await apiClient.put(`/flows/${flowId}`, content);
+export async function fetchForm(formId: string): Promise<FormDetail> {
+  const response = await apiClient.get<FormDetail>(`/forms/${formId}`);
+  return response.data;
+}
+
+export async function fetchRoutePreview(formId: string, values: FormValues): Promise<RoutePreview> {
+  const response = await apiClient.post<RoutePreview>('/flows/route-preview', { formId, values });
+  return response.data;
+}
+
+export async function putDraft(flowId: string, content: DraftContent): Promise<FlowDetail> {
+  const response = await apiClient.put<FlowDetail>(`/flows/${flowId}`, content);
+  return response.data;
 }
 
 export async function submitDraft(flowId: string): Promise<FlowDetail> {

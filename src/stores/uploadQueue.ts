@@ -131,7 +131,9 @@ export class UploadQueue {
 
   private setIsUploaded(id: string, isUploaded: boolean): void {
     this.store.setState({
-      uploads: this.uploads.map((upload) => (upload.id === id ? { ...upload, isUploaded } : upload)),
+      uploads: this.uploads.map((upload) =>
+        upload.id === id ? { ...upload, isUploaded } : upload,
+      ),
     });
   }
 

@@ -7,7 +7,8 @@ import { MAX_RATING } from '@/forms/validation';
 import { useThemeColors } from '@/theme/colors';
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
-const STAR_POINTS = '12,2.5 15,8.9 22,9.8 16.9,14.6 18.2,21.5 12,18.1 5.8,21.5 7.1,14.6 2,9.8 9,8.9';
+const STAR_POINTS =
+  '12,2.5 15,8.9 22,9.8 16.9,14.6 18.2,21.5 12,18.1 5.8,21.5 7.1,14.6 2,9.8 9,8.9';
 
 function Star({ size, isFilled }: { size: number; isFilled: boolean }) {
   const colors = useThemeColors();

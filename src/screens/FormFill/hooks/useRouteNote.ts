@@ -1,0 +1,25 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FormValues } from '@/forms/fields';
+import { getAmounts } from '@/forms/values';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useRoutePreview } from '@/hooks/useFormFill';
+import type { FormDetail } from '@/services/generated';
+
+/** Says who would approve the form with the amounts typed so far. */
+export function useRouteNote(form: FormDetail): string | undefined {
+  const { t } = useTranslation('formFill');
+  const routeFields = form.fields.filter(({ key }) => form.routeFieldKeys.includes(key));
+  const amounts = useWatch({ compute: (values: FormValues) => getAmounts(routeFields, values) });
+  const { data: route, isError } = useRoutePreview(form.id, useDebouncedValue(amounts));
+
+  if (!route || isError) return undefined;
+  if (!route.hasApprover) return t('route.noApprover');
+  const names = route.steps.flatMap(({ approver, onBehalfOf, skipReason }) => {
+    if (!approver || skipReason) return [];
+    if (!onBehalfOf) return approver.name;
+    return t('route.delegate', { name: approver.name, approver: onBehalfOf.name });
+  });
+  return t('route.goesTo', { names: names.join(t('route.separator')) });
+}
