@@ -9,7 +9,6 @@ const MIME_TYPE_BY_EXTENSION = {
   png: 'image/png',
   gif: 'image/gif',
   webp: 'image/webp',
-  heic: 'image/heic',
   pdf: 'application/pdf',
   doc: 'application/msword',
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
@@ -22,7 +21,11 @@ const MIME_TYPE_BY_EXTENSION = {
   odp: 'application/vnd.oasis.opendocument.presentation',
 };
 
-export const ALLOWED_MIME_TYPES = [...new Set(Object.values(MIME_TYPE_BY_EXTENSION))];
+// The server refuses HEIC, but the picker converts it to JPEG.
+export const PICKABLE_MIME_TYPES = [
+  ...new Set(Object.values(MIME_TYPE_BY_EXTENSION)),
+  'image/heic',
+];
 
 /** Returns why the server would refuse `file`, judging by its name and size alone. */
 export function getFileError(file: { name: string; sizeBytes: number }) {

@@ -15,6 +15,11 @@ export const formFill = {
     formChanged: 'This form has changed since you started. Check your answers before you submit.',
     restored: 'The copy on this phone was damaged, so this is the one saved to your account.',
     unreadable: 'This draft was damaged and couldn’t be opened. You can start again here.',
+    damaged_one:
+      'A draft on this phone was damaged. If you saved it to your account, it’s still listed here.',
+    damaged_other:
+      '{{count}} drafts on this phone were damaged. Those you saved to your account are still listed here.',
+    dismiss: 'Dismiss',
     retired: 'This form is no longer in use, so it can’t be submitted. Ask your administrator.',
   },
   route: {

@@ -17,6 +17,11 @@ export const formFill: typeof english = {
     formChanged: 'Biểu mẫu đã thay đổi từ khi bạn bắt đầu. Hãy kiểm tra câu trả lời trước khi gửi.',
     restored: 'Bản trên điện thoại bị hỏng, nên đây là bản đã lưu trong tài khoản của bạn.',
     unreadable: 'Bản nháp này bị hỏng và không mở được. Bạn có thể bắt đầu lại tại đây.',
+    damaged_one:
+      'Một bản nháp trên điện thoại bị hỏng. Nếu đã lưu vào tài khoản, bản nháp vẫn có ở đây.',
+    damaged_other:
+      '{{count}} bản nháp trên điện thoại bị hỏng. Những bản đã lưu vào tài khoản vẫn có ở đây.',
+    dismiss: 'Bỏ qua',
     retired: 'Biểu mẫu này không còn được sử dụng nên không thể gửi. Hãy hỏi quản trị viên.',
   },
   route: {

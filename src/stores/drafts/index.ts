@@ -66,6 +66,11 @@ export async function deleteDraft(
   await Promise.all(draft?.uploads.map(({ id }) => fileStore.deleteKeptFile(id)) ?? []);
 }
 
+export async function deleteUnreadableDrafts(userId: string): Promise<void> {
+  await removeEntries(userId, useDraftsStore.getState().unreadableIds);
+  useDraftsStore.setState({ unreadableIds: [] });
+}
+
 /** Deletes every draft of `userId`, with its files, from the device. */
 export async function clearDrafts(userId: string, fileStore: FileStore): Promise<void> {
   useDraftsStore.setState(INITIAL_STATE);

@@ -73,6 +73,8 @@ export async function renderFormFill(fields, { form, draft, flowId, routes, ...o
     routes: { ...createRoutes(createForm(fields, form)), ...routes },
     ...options,
   });
+  // One round for the form and the draft, and one for the requests that the editor then starts.
+  await flushTasks();
   await flushTasks();
   return result;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/formatting/formatters';
 import {
-  ALLOWED_MIME_TYPES,
+  PICKABLE_MIME_TYPES,
   getFileError,
   MAX_ATTACHMENT_SIZE_BYTES,
 } from '@/forms/attachmentLimits';
@@ -26,7 +26,7 @@ function pickFiles(picker: FilePicker, source: FileSource, maxCount: number): Pr
     case 'photos':
       return picker.pickPhotos({ maxCount });
     case 'files':
-      return picker.pickDocuments({ mimeTypes: ALLOWED_MIME_TYPES, allowsMultiple: maxCount > 1 });
+      return picker.pickDocuments({ mimeTypes: PICKABLE_MIME_TYPES, allowsMultiple: maxCount > 1 });
   }
 }
 
