@@ -11,6 +11,9 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { HistoryScreen } from './HistoryScreen';
 
+// The list, the search delay and the sheets run on timers.
+beforeEach(() => jest.useFakeTimers());
+
 async function renderHistory({ flows = [], user = {} } = {}) {
   const forms = [createFormSummary({ id: 'form-retired', name: 'Petty cash', isActive: false })];
   const { api } = await renderScreen(HistoryScreen, {
@@ -19,8 +22,6 @@ async function renderHistory({ flows = [], user = {} } = {}) {
   });
   return { getLastParams: () => api.getRequests('GET /flows').at(-1).params };
 }
-
-afterEach(() => jest.useRealTimers());
 
 it('says whose flow it was and how it ended', async () => {
   await renderHistory({
@@ -44,7 +45,7 @@ it('filters by a retired form', async () => {
 });
 
 it('filters by the days chosen in the calendar', async () => {
-  jest.useFakeTimers({ now: new Date('2027-03-20T12:00:00Z'), advanceTimers: true });
+  jest.setSystemTime(new Date('2027-03-20T12:00:00Z'));
   const { getLastParams } = await renderHistory();
   await pressControl('button', 'Filter by date: Any date');
 
@@ -58,7 +59,7 @@ it('filters by the days chosen in the calendar', async () => {
 });
 
 it("ends a preset on today's date in the organization's time zone", async () => {
-  jest.useFakeTimers({ now: new Date('2027-06-13T20:00:00Z'), advanceTimers: true });
+  jest.setSystemTime(new Date('2027-06-13T20:00:00Z'));
   const organization = { name: 'Kauri', timeZone: 'Pacific/Auckland', weekendDays: [6, 7] };
   const { getLastParams } = await renderHistory({ user: { organization } });
   await pressControl('button', 'Filter by date: Any date');

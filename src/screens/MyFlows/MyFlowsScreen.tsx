@@ -8,6 +8,7 @@ import { useFormatters } from '@/formatting/formatters';
 import type { TabScreenProps } from '@/navigation/routes';
 import { ActiveFilters } from '@/screens/shared/ActiveFilters';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
+import { UnreadableDraftsBanner } from '@/screens/shared/UnreadableDraftsBanner';
 import { useFormFilter } from '@/screens/shared/useFormFilter';
 import { useSearch } from '@/screens/shared/useSearch';
 
@@ -47,6 +48,7 @@ export function MyFlowsScreen({ navigation, route }: TabScreenProps<'MyFlows'>) 
         onChange={(status) => navigation.setParams({ status, startDate: undefined })}
       />
       <ActiveFilters filters={[formFilter, dateFilter]} />
+      {tab === 'draft' && <UnreadableDraftsBanner />}
     </>
   );
   const startButton = (
