@@ -51,6 +51,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "log_config": None,
     "server_header": False,
     "timeout_graceful_shutdown": 20,
+    # At the default of 5 s, uvicorn kills a process that is still importing modules on a busy host.
+    "timeout_worker_healthcheck": 60,
     "ws_max_size": 4_096,
     "ws_per_message_deflate": False,
 }

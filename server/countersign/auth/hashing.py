@@ -5,11 +5,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 from passlib.context import CryptContext
 
-# Each hash occupies a core and 19 MiB, so a burst of sign-ins queues here and other requests keep running.
+# Each hash occupies a core and 46 MiB, so a burst of sign-ins queues here and other requests keep running.
 MAX_CONCURRENT_HASHES = 2
 
 HASH_CONTEXT = CryptContext(
-    schemes=["argon2"], argon2__type="ID", argon2__memory_cost=19_456, argon2__rounds=2, argon2__parallelism=1
+    schemes=["argon2"], argon2__type="ID", argon2__memory_cost=47_104, argon2__rounds=1, argon2__parallelism=1
 )
 HASH_EXECUTOR = ThreadPoolExecutor(max_workers=MAX_CONCURRENT_HASHES, thread_name_prefix="argon2")
 

@@ -1,7 +1,5 @@
 import asyncio
 
-from zxcvbn import zxcvbn
-
 from countersign.auth.errors import CommonPasswordError, WeakPasswordError
 
 MIN_PASSWORD_LENGTH = 10
@@ -9,6 +7,13 @@ MIN_PASSWORD_LENGTH = 10
 MIN_GUESS_COUNT = 20_000
 # zxcvbn's running time grows steeply with length, and common passwords are short.
 MAX_ESTIMATED_LENGTH = 20
+
+
+def is_common_password(password: str) -> bool:
+    # Imported on first use: its word lists take 12 MB in each process.
+    from zxcvbn import zxcvbn
+
+    return len(password) <= MAX_ESTIMATED_LENGTH and zxcvbn(password)["guesses"] < MIN_GUESS_COUNT
 
 
 async def check_password_policy(password: str) -> None:
@@ -19,7 +24,5 @@ async def check_password_policy(password: str) -> None:
             f"newPassword must have at least {MIN_PASSWORD_LENGTH} characters, a letter and a digit",
             fields={"newPassword": WeakPasswordError.code},
         )
-    if len(password) <= MAX_ESTIMATED_LENGTH:
-        estimate = await asyncio.to_thread(zxcvbn, password)
-        if estimate["guesses"] < MIN_GUESS_COUNT:
-            raise CommonPasswordError(fields={"newPassword": CommonPasswordError.code})
+    if await asyncio.to_thread(is_common_password, password):
+        raise CommonPasswordError(fields={"newPassword": CommonPasswordError.code})

@@ -46,5 +46,3 @@ def configure_logging(*, level: str = "INFO", is_json: bool = True) -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)
-    # At INFO, uvicorn logs the query string of each socket.
-    logging.getLogger("uvicorn").setLevel(logging.WARNING)
