@@ -80,7 +80,6 @@ async def load_delegation_overview(session: AsyncSession, user: User) -> Delegat
     delegations = filter_active_users((await session.scalars(SELECT_USER_DELEGATIONS, parameters)).all())
     summaries = [build_delegation_summary(delegation, today) for delegation in delegations]
     return DelegationOverview(
-        today=today,
         outgoing=[summary for summary in summaries if summary.delegator.id == user.id],
         incoming=[summary for summary in summaries if summary.delegate.id == user.id],
         suggested_delegate=await find_suggested_delegate(session, user),

@@ -25,7 +25,6 @@ class DelegationSummary(ApiModel):
 class DelegationOverview(ApiModel):
     """The user's current and upcoming delegations, earliest first."""
 
-    today: date
     outgoing: list[DelegationSummary]
     incoming: list[DelegationSummary]
     suggested_delegate: UserSummary | None

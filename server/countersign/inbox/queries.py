@@ -114,5 +114,4 @@ async def load_inbox_page(
     return InboxPage(
         items=await load_inbox_items(session, user, resolver, entry_page.items),
         next_cursor=entry_page.next_cursor,
-        counts=await count_inbox_entries(session, queries),
     )

@@ -46,4 +46,3 @@ class InboxCounts(ApiModel):
 class InboxPage(ApiModel):
     items: list[InboxItem]
     next_cursor: str | None
-    counts: InboxCounts = Field(description="Follows every filter except kind.")

@@ -15,11 +15,18 @@ from countersign.users.queries import lock_user
 
 
 async def set_entitlement(
-    session: AsyncSession, actor: User, *, user_id: UUID, leave_type_id: UUID, year: int, entitled: Decimal
+    session: AsyncSession,
+    actor: User,
+    *,
+    user_id: UUID,
+    leave_type_id: UUID,
+    year: int,
+    entitled: Decimal,
+    reason: str | None = None,
 ) -> None:
     balance = await lock_balance(session, actor, user_id=user_id, leave_type_id=leave_type_id, year=year)
     if balance.entitled != entitled:
-        await change_entitlement(session, actor, balance, entitled, action="leave_balance.set", reason=None)
+        await change_entitlement(session, actor, balance, entitled, action="leave_balance.set", reason=reason)
 
 
 async def adjust_entitlement(

@@ -37,6 +37,9 @@ LOCK_REQUESTER = (
     .where(LeaveRequest.id == bindparam("request_id"), User.organization_id == bindparam("organization_id"))
     .with_for_update(of=User, key_share=True)
 )
+SELECT_USER_WITH_MANAGER = (
+    select(User).options(joinedload(User.manager)).where(User.id == bindparam("user_id"))
+)
 SELECT_LEAVE_TYPES = (
     select(LeaveType)
     .where(LeaveType.organization_id == bindparam("organization_id"))
@@ -76,6 +79,10 @@ async def list_requests_by_ids(session: AsyncSession, request_ids: Sequence[UUID
     if not request_ids:
         return []
     return (await session.scalars(SELECT_REQUESTS_BY_IDS, {"request_ids": request_ids})).all()
+
+
+async def load_user_with_manager(session: AsyncSession, user_id: UUID) -> User:
+    return (await session.scalars(SELECT_USER_WITH_MANAGER, {"user_id": user_id})).one()
 
 
 async def list_leave_types(session: AsyncSession, organization_id: UUID) -> Sequence[LeaveType]:

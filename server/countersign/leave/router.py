@@ -33,8 +33,6 @@ YearQuery = Annotated[int | None, Query(ge=MIN_YEAR, le=MAX_YEAR, description="D
 async def get_leave_overview(session: SessionDependency, user: CurrentUser) -> LeaveOverview:
     today = get_today(user.organization.time_zone)
     return LeaveOverview(
-        today=today,
-        weekend_days=user.organization.weekend_days,
         balances=await balances.list_balances(session, user, [today.year]),
         next_holiday=await queries.find_next_holiday(session, user.organization_id, today),
     )

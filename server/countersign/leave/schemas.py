@@ -82,8 +82,6 @@ class HolidaySummary(ApiModel):
 
 
 class LeaveOverview(ApiModel):
-    today: dt.date
-    weekend_days: list[int]
     # The current year's balance of every leave type, in the organization's order.
     balances: list[BalanceSummary]
     next_holiday: HolidaySummary | None

@@ -15,7 +15,7 @@ from countersign.leave.holidays import lock_holidays
 from countersign.leave.models import LeaveRequest, LeaveStatus
 from countersign.leave.permissions import get_decider_id
 from countersign.leave.preview import LeaveCount, count_leave
-from countersign.leave.queries import find_leave_request
+from countersign.leave.queries import find_leave_request, load_user_with_manager
 from countersign.leave.schemas import LeaveSubmission
 from countersign.notifications.models import NotificationKind
 from countersign.users.models import User
@@ -37,8 +37,7 @@ async def submit_leave_request(
     check_no_overlap(count)
     check_balances(count)
     delegate = await get_leave_delegate(session, user, submission)
-    await session.refresh(user, ["manager"])
-    decider_id = get_decider_id(user, resolver)
+    decider_id = get_decider_id(await load_user_with_manager(session, user.id), resolver)
     if decider_id is None:
         raise NoApproverError
 
