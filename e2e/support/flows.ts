@@ -25,16 +25,14 @@ async function uploadFile(
   file: TestFile,
 ): Promise<string> {
   const id = randomUUID();
-  const content = new File([new Uint8Array(file.buffer)], encodeURIComponent(file.name), {
-    type: file.mimeType,
-  });
-  await api.postForm('/attachments', {
-    id,
-    ownerType: 'flow',
-    ownerId: flowId,
-    fieldKey,
-    file: content,
-  });
+  const body = new FormData();
+  body.set('id', id);
+  body.set('ownerType', 'flow');
+  body.set('ownerId', flowId);
+  body.set('fieldKey', fieldKey);
+  const content = new Blob([new Uint8Array(file.buffer)], { type: file.mimeType });
+  body.set('file', content, encodeURIComponent(file.name));
+  await api.post('/attachments', body);
   return id;
 }
 

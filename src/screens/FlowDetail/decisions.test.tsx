@@ -107,7 +107,7 @@ it("does not carry an open sheet over to the approver's next step", async () => 
 
   await decide('Approve');
 
-  await waitFor(() => expect(screen.queryByText('Approve this request?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Approve this request?')).not.toBeOnTheScreen());
 });
 
 it('explains why the sheet closed when the flow changes meanwhile', async () => {
