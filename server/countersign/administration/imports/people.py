@@ -20,7 +20,7 @@ from countersign.administration.people.editing import (
     update_users,
 )
 from countersign.administration.people.hierarchy import find_cycle_members
-from countersign.administration.values import parse_boolean, parse_email, parse_name
+from countersign.administration.values import clean_text, parse_boolean, parse_email, parse_name
 from countersign.users.models import Language, Role, User
 from countersign.users.queries import normalize_email
 
@@ -127,7 +127,8 @@ def _build_plan(rows: list[Row], users: Sequence[User], foreign_emails: set[str]
 
 def _read_account(cells: dict[str, str], account: Account, *, is_new: bool) -> Account:
     name = cells.get("name") or f"{cells.get('first_name', '')} {cells.get('last_name', '')}".strip()
-    account = replace(account, name=parse_name(name or account.name))
+    if is_new or name not in ("", clean_text(account.name)):
+        account = replace(account, name=parse_name(name))
     if text := cells.get("is_administrator"):
         account = replace(account, role=choose_role(account.role, is_administrator=parse_boolean(text)))
     if text := cells.get("language"):

@@ -14,9 +14,8 @@ from countersign.administration.values import clean_text
 from countersign.core.clock import get_now
 from countersign.core.errors import NotFoundError
 from countersign.core.pagination import TEXT_CURSOR, Page, PageParameters, build_page, decode_cursor
-from countersign.core.search import contains_search_text
 from countersign.users.models import Role, User
-from countersign.users.queries import normalize_email
+from countersign.users.queries import matches_name_or_email, normalize_email
 
 
 class AccountStatus(StrEnum):
@@ -88,7 +87,7 @@ async def list_people(
 ) -> Page[Person]:
     conditions = [CONDITIONS_BY_FILTER[people_filter]]
     if search_text := search_text.strip():
-        conditions.append(contains_search_text(User.name + " " + User.email, search_text))
+        conditions.append(matches_name_or_email(search_text))
     if parameters.cursor:
         conditions.append(tuple_(User.name, User.id) > decode_cursor(parameters.cursor, TEXT_CURSOR))
     people = await _fetch_people(session, administrator, *conditions, limit=parameters.row_limit)
