@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from countersign.auth.hashing import hash_secret
 from countersign.core.database import Base, create_pooled_engine, create_session_factory
+from countersign.core.logging import configure_logging
 from countersign.core.migration import migrate_database
 from countersign.main import create_app
 from countersign.realtime.events import Event
@@ -28,6 +29,11 @@ class RecordingTaskQueue:
 
     async def enqueue(self, task, arguments, *, expires_at=None):
         self.calls.append((task, arguments))
+
+
+@pytest.fixture(scope="session", autouse=True)
+def console_logging():
+    configure_logging(level="WARNING", is_json=False)
 
 
 @pytest.fixture(scope="session")

@@ -19,6 +19,7 @@ from countersign.core.clock import get_now
 from countersign.core.tasks import CeleryTaskQueue, configure_celery
 from tests.auth.requests import get_error, log_in, request_challenge, verify_code
 from tests.factories import get_auth_headers, get_token
+from tests.flows.factories import create_pending_flow
 from tests.servers import (
     WAIT_TIMEOUT_SECONDS,
     MailServer,
@@ -153,6 +154,21 @@ async def test_sign_in_by_code_fails_clearly_when_redis_hangs(start_api, user):
         _, client, _ = await start_api(REDIS_URL=f"redis://127.0.0.1:{silent_server.getsockname()[1]}/0")
 
         assert get_error(await log_in(client, user.email)) == (503, "mail_unavailable")
+
+
+async def test_approval_succeeds_while_redis_and_smtp_are_down(start_api, session, employee, manager):
+    flow = await create_pending_flow(session, employee)
+    await session.commit()
+    closed_port = str(find_free_port())
+    _, client, _ = await start_api(REDIS_URL=f"redis://127.0.0.1:{closed_port}/0", SMTP_PORT=closed_port)
+
+    response = await client.post(
+        f"/flows/{flow.id}/steps/{flow.steps[0].id}/act",
+        json={"action": "approve"},
+        headers=get_auth_headers(manager),
+    )
+
+    assert response.json()["status"] == "completed"
 
 
 async def test_event_crosses_api_processes(start_api, user):

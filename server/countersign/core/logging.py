@@ -31,7 +31,6 @@ def configure_logging(*, level: str = "INFO", is_json: bool = True) -> None:
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),
         wrapper_class=structlog.make_filtering_bound_logger(level),
-        cache_logger_on_first_use=True,
     )
     renderers: list[Processor] = (
         [structlog.processors.ExceptionRenderer(format_exception), structlog.processors.JSONRenderer()]

@@ -13,7 +13,9 @@ from countersign.core.clock import get_now
 from countersign.core.mail import send_mail
 from countersign.core.settings import Settings
 from countersign.notification_delivery.mail import build_notification_mail
+from countersign.notification_delivery.relevance import filter_relevant_notifications
 from countersign.notifications.models import Notification
+from countersign.users.models import User
 
 # How long a claim hides its rows from other workers, which is also the delay before a retry.
 CLAIM_DURATION = timedelta(minutes=1)
@@ -31,7 +33,10 @@ async def claim_due_notifications(session: AsyncSession, due_before: datetime) -
     )
     rows = await session.scalars(
         select(Notification)
-        .options(joinedload(Notification.user, innerjoin=True), joinedload(Notification.actor))
+        .options(
+            joinedload(Notification.user, innerjoin=True).joinedload(User.organization, innerjoin=True),
+            joinedload(Notification.actor),
+        )
         .where(Notification.user_id == user_id, is_due)
         .order_by(Notification.created_at)
         .limit(MAX_CLAIMED_ROW_COUNT)
@@ -44,13 +49,18 @@ async def claim_due_notifications(session: AsyncSession, due_before: datetime) -
     return notifications
 
 
-async def deliver_notifications(settings: Settings, notifications: Sequence[Notification]) -> bool:
+async def deliver_notifications(
+    session: AsyncSession, settings: Settings, notifications: Sequence[Notification]
+) -> bool:
     """Return whether the notifications are settled, or must be retried."""
     user = notifications[0].user
     if not user.is_active or not user.is_notification_mail_enabled:
         return True
+    relevant_notifications = await filter_relevant_notifications(session, user, notifications)
+    if not relevant_notifications:
+        return True
     try:
-        await send_mail(settings, build_notification_mail(user, notifications))
+        await send_mail(settings, build_notification_mail(user, relevant_notifications))
     except SMTPRecipientsRefused as error:
         reply_code = error.recipients[0].code
     except SMTPDataError as error:
@@ -68,7 +78,7 @@ async def send_due_mail(session: AsyncSession, settings: Settings) -> None:
     start_time = get_now()
     while notifications := await claim_due_notifications(session, start_time):
         try:
-            is_settled = await deliver_notifications(settings, notifications)
+            is_settled = await deliver_notifications(session, settings, notifications)
         except SMTPException as error:
             logger.warning("SMTP server unavailable", error=str(error))
             return

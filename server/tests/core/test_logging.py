@@ -19,13 +19,14 @@ def read_log():
     """Log as production does, and return a function that reads the output so far."""
     root_logger = logging.getLogger()
     previous_handlers, previous_level = root_logger.handlers[:], root_logger.level
+    previous_configuration = structlog.get_config()
     configure_logging()
     stream = StringIO()
     root_logger.handlers[0].setStream(stream)
     root_logger.handlers[0].addFilter(lambda record: record.name != "httpx")
     yield stream.getvalue
     logging.basicConfig(handlers=previous_handlers, level=previous_level, force=True)
-    structlog.reset_defaults()
+    structlog.configure(**previous_configuration)
 
 
 async def test_request_is_logged_under_the_id_of_its_response(client, read_log):

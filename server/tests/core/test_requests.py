@@ -1,14 +1,17 @@
 """What every route inherits: error bodies, the body limit, headers and health."""
 
 import json
+from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
-from countersign.core.database import create_session_factory, create_unpooled_engine
+from countersign.auth.tokens import encode_token
+from countersign.core.database import create_pooled_engine, create_session_factory, create_unpooled_engine
 from countersign.core.middleware import MAX_BODY_SIZE_BYTES
 from countersign.core.pagination import encode_cursor
 from tests.auth.requests import get_error, log_in
-from tests.factories import get_auth_headers
+from tests.factories import get_auth_headers, get_bearer_headers
 from tests.servers import find_free_port, serve_app
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -41,10 +44,10 @@ async def test_validation_error_does_not_echo_the_input(client):
     assert "typed-secret" not in response.text
 
 
-@pytest.mark.parametrize("text", ["a\x00", "a\ud800"], ids=["NUL", "lone surrogate"])
+@pytest.mark.parametrize("value", ["a\x00", "a\ud800"], ids=["NUL", "lone surrogate"])
 @pytest.mark.parametrize("field", ["email", "password", "deviceSecret"])
-async def test_unstorable_text_is_refused(client, field, text):
-    response = await post_login_body(client, json.dumps({**LOGIN_BODY, field: text}))
+async def test_unstorable_text_is_refused(client, field, value):
+    response = await post_login_body(client, json.dumps({**LOGIN_BODY, field: value}))
 
     assert response.json()["fields"].keys() == {field}
 
@@ -126,6 +129,24 @@ async def test_response_has_the_security_headers(client, path):
 
 async def test_database_outage_returns_503(client, unreachable_database):
     assert get_error(await log_in(client, "a@example.com")) == (503, "service_unavailable")
+
+
+async def test_requests_recover_after_pooled_connections_are_cut(app, client, session, database_url):
+    engine = create_pooled_engine(f"{database_url}?application_name=cut", pool_size=1)
+    app.state.session_factory = create_session_factory(engine)
+    headers = get_bearer_headers(encode_token(app.state.settings, device_id=uuid4(), session_id=uuid4()))
+    await client.get("/me", headers=headers)
+    await session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
+            " WHERE application_name = 'cut' AND datname = current_database()"
+        )
+    )
+
+    status_codes = [(await client.get("/me", headers=headers)).status_code for _ in range(2)]
+
+    await engine.dispose()
+    assert status_codes == [503, 401]
 
 
 async def test_liveness_survives_a_database_outage(client, unreachable_database):

@@ -6,7 +6,7 @@ from countersign.notifications.models import NotificationKind, NotificationRefTy
 
 async def notify_user(session, user, **overrides):
     defaults = {
-        "kind": NotificationKind.STEP_ASSIGNED,
+        "kind": NotificationKind.FLOW_COMPLETED,
         "ref_type": NotificationRefType.FLOW,
         "ref_id": uuid4(),
         "actor_id": None,
