@@ -39,7 +39,6 @@ STORABLE = AfterValidator(check_storable_text)
 
 StorableText = Annotated[str, STORABLE]
 ShortText = Annotated[str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH), STORABLE]
-LongText = Annotated[str, StringConstraints(max_length=MAX_LONG_TEXT_LENGTH), STORABLE]
 CommentText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=MAX_COMMENT_LENGTH), STORABLE
 ]
