@@ -6,11 +6,13 @@ import { BlurView } from 'expo-blur';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View, type ViewStyle } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { CountBadge } from '@/components/primitives/CountBadge';
 import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { Typography } from '@/components/primitives/Typography';
+import { useThemeColors } from '@/theme/colors';
 import tokens from '@/theme/tokens.json';
 
 import type { TabParamList } from './routes';
@@ -38,15 +40,16 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
 
   return (
     <View
-      className="absolute bottom-0 left-0 right-0 px-[5%]"
+      className="absolute bottom-0 left-0 right-0"
       style={[
         { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) },
         focusedOptions?.tabBarStyle as ViewStyle,
       ]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <BackgroundFade />
       <View
-        className="overflow-hidden rounded-full border border-divider"
+        className="mx-[5%] overflow-hidden rounded-full border border-divider"
         style={{ boxShadow: tokens.shadows.floating }}
       >
         <BlurView tint={isDark ? 'dark' : 'light'} intensity={80} style={StyleSheet.absoluteFill} />
@@ -63,6 +66,24 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
           ))}
         </View>
       </View>
+    </View>
+  );
+}
+
+/** Fades out the rows that scroll past the tab bar, which would otherwise show below it. */
+function BackgroundFade() {
+  const { background } = useThemeColors();
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tabBarFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.7} stopColor={background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tabBarFade)" />
+      </Svg>
     </View>
   );
 }

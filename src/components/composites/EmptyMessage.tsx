@@ -29,7 +29,14 @@ export function EmptyMessage({ icon, tone, title, description, action }: EmptyMe
           </Typography>
         ) : null}
       </View>
-      {action && <Button variant="surface" label={action.label} onPress={action.onPress} />}
+      {action && (
+        <Button
+          variant="surface"
+          label={action.label}
+          onPress={action.onPress}
+          className="!min-w-32"
+        />
+      )}
     </View>
   );
 }

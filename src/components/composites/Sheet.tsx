@@ -93,7 +93,7 @@ function SheetContent({
   const { t } = useTranslation();
   const body = <View className="shrink gap-3 px-gutter">{children}</View>;
   return (
-    <View className="shrink gap-3 pb-4 pt-2">
+    <View className="shrink gap-4 pb-4 pt-2">
       <View className="flex-row items-center gap-2 pl-gutter pr-2">
         <View className="flex-1 gap-0.5">
           <Typography role="heading" variant="title">

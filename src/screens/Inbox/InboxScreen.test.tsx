@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { FORMATTERS } from '@/formatting/formatters';
 import { pressControl, typeSearchText } from '@/screens/shared/testing/interactions';
 import {
   createDashboard,
@@ -149,11 +150,25 @@ describe('bulk approval', () => {
     await selectAllItems();
     const currentStep = { ...createFlowSummary().currentStep, id: 'step-3' };
     api.setRoute('GET /inbox', createPage([createFlowInboxItem({ currentStep })]));
-    await queryClient.invalidateQueries();
+    await act(() => queryClient.invalidateQueries());
 
     await confirmApproval(1);
 
     expect(listWrittenRoutes(api)).toEqual([FLOW_APPROVAL]);
+  });
+
+  it('re-renders only the row that is toggled', async () => {
+    const amounts = ['1', '2', '3'];
+    await renderInbox({
+      items: amounts.map((amount) => createFlowInboxItem({ id: amount, totalAmount: amount })),
+    });
+    await selectAllItems();
+    // Each render of a row formats its amount once.
+    const formatAmount = jest.spyOn(FORMATTERS.en, 'formatAmount');
+
+    await pressControl('checkbox', /, 2\.00,/);
+
+    expect(formatAmount.mock.calls).toEqual([['2']]);
   });
 
   it('leaves selection mode after the results', async () => {

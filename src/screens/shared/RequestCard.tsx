@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/primitives/Avatar';
 import { Card } from '@/components/primitives/Card';
@@ -8,7 +8,9 @@ import { Divider } from '@/components/primitives/Divider';
 import { StatusPill } from '@/components/primitives/StatusPill';
 import { Typography } from '@/components/primitives/Typography';
 import type { Tone } from '@/theme/colors';
-import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
+
+// A figure that would leave the title less width than this wraps below it.
+const MIN_TEXT_WIDTH = 148;
 
 /** What a request is and how much it asks for. */
 export interface RequestHeadline {
@@ -55,20 +57,8 @@ export function RequestCard(props: RequestCardProps) {
   );
 }
 
-function Headline({
-  icon,
-  title,
-  reference,
-  subtitle,
-  figure,
-  status,
-  accessory,
-  isSelected,
-}: RequestCardProps) {
-  const isCompact = useIsCompactLayout();
-  // An accessory takes the place of the status in the footer.
-  const displacedStatus = accessory && status ? <StatusPill {...status} /> : null;
-  const trailing = figure ? <Typography variant="subtitle">{figure}</Typography> : displacedStatus;
+function Headline({ icon, title, reference, subtitle, figure, isSelected }: RequestCardProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center gap-3">
       {isSelected === undefined ? (
@@ -78,8 +68,8 @@ function Headline({
           <CheckIndicator isChecked={isSelected} shape="circle" />
         </View>
       )}
-      <View className={`flex-1 ${isCompact ? 'items-start gap-1' : 'flex-row items-center gap-3'}`}>
-        <View className={isCompact ? 'w-full' : 'flex-1'}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
             <Typography variant="label" numberOfLines={2} className="shrink">
               {title}
@@ -96,7 +86,11 @@ function Headline({
             </Typography>
           ) : null}
         </View>
-        {trailing}
+        {figure ? (
+          <Typography variant="subtitle" className="shrink">
+            {figure}
+          </Typography>
+        ) : null}
       </View>
     </View>
   );
@@ -109,7 +103,7 @@ function Footer({ personName, caption, accessory, status, time }: RequestCardPro
     </Typography>
   );
   return (
-    <View className="min-h-[26px] flex-row flex-wrap items-center gap-2">
+    <View className="min-h-[26px] flex-row flex-wrap content-center items-center gap-2">
       <View className="grow basis-32 flex-row items-center gap-2">
         {personName ? <Avatar name={personName} size="small" /> : null}
         <Typography variant="detail" color="textMuted" className="flex-1">

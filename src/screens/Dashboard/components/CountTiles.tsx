@@ -8,6 +8,9 @@ import { useFormatters } from '@/formatting/formatters';
 import type { Dashboard } from '@/services/generated';
 import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
+// On a wide phone the tiles stay in columns at text sizes that would break their words.
+const MAX_COLUMN_FONT_SCALE = 1.2;
+
 export function CountTiles({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
@@ -53,7 +56,13 @@ function CountTile({ label, count, hint, onPress }: CountTileProps) {
       padding="none"
       className={`justify-between gap-1 ${isCompact ? 'flex-row items-center px-4 py-2.5' : 'flex-1 py-3.5 pl-3.5 pr-2'}`}
     >
-      <Typography variant="caption" color="textMuted" className="shrink">
+      <Typography
+        variant={isCompact ? 'detail' : 'caption'}
+        weight="semibold"
+        color="textMuted"
+        maxFontSizeMultiplier={isCompact ? 2 : MAX_COLUMN_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Typography>
       <Typography variant="heading" numberOfLines={1} adjustsFontSizeToFit>

@@ -34,7 +34,7 @@ export function ApprovalRow({ item, result }: ApprovalRowProps) {
   const { icon, title, subtitle, figure, personName } = useInboxHeadline(item);
   const outcome = useOutcome(result);
   return (
-    <View accessible role="listitem" className="flex-row items-center gap-3">
+    <View accessible role="listitem" className="flex-row items-start gap-3 py-0.5">
       {outcome ? <IconTile icon={outcome.icon} tone={outcome.tone} /> : icon}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
