@@ -17,6 +17,7 @@ export const browserAdapters: PlatformAdapters = {
   fileStore,
   filePicker,
   printer: {
+    repeatsTableHeaders: true,
     // A page cannot write a PDF, so the result is the HTML that the phone would print.
     printToPdf: async (html, name) =>
       createBlobFile(new Blob([html], { type: 'text/html' }), `${name}.html`),

@@ -9,6 +9,8 @@ export interface DocumentContext {
   language: Language;
   /** The organization's, so that every export of a flow shows the same times. */
   timeZone: string;
+  /** See `Printer.repeatsTableHeaders`. */
+  repeatsTableHeaders: boolean;
 }
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', vi: 'vi-VN' };

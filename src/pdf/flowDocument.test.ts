@@ -10,7 +10,14 @@ import { buildFlowHtml } from './flowDocument';
 
 function buildHtml(overrides = {}, context = {}) {
   const flow = createCompletedFlow(overrides);
-  return buildFlowHtml({ flow, images: new Map(), language: 'en', timeZone: 'UTC', ...context });
+  return buildFlowHtml({
+    flow,
+    images: new Map(),
+    language: 'en',
+    timeZone: 'UTC',
+    repeatsTableHeaders: true,
+    ...context,
+  });
 }
 
 function createTable(columnCount, rows) {
@@ -116,6 +123,15 @@ it('splits a table of 20 columns into four that fit the page', () => {
 
   expect(html.match(/<table>/g)).toHaveLength(4);
   expect(html.match(/Column \d+/g)).toHaveLength(20);
+});
+
+it('gives each block of rows a header if the printer repeats none', () => {
+  const table = createTable(1, Array(80).fill({ c0: '1' }));
+
+  const html = buildHtml(table, { repeatsTableHeaders: false });
+
+  expect(html.match(/Column 0/g)).toHaveLength(7);
+  expect(html.match(/80\.00/g)).toHaveLength(1);
 });
 
 it('says on whose behalf a delegate decided', () => {

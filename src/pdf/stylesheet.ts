@@ -52,6 +52,9 @@ const CONTENT_STYLES = `
     overflow-wrap: break-word; }
   td { border-bottom: 0.5pt solid ${colors.divider}; }
   .index, .decision, .timestamp { width: 1%; white-space: nowrap; }
+  .block { break-inside: avoid; }
+  .block table { table-layout: fixed; }
+  .block .index { width: 38pt; }
   .number { text-align: right; font-variant-numeric: tabular-nums; }
   td.date bdi { white-space: nowrap; }
   .total-row { font-weight: 700; background: ${colors.background}; break-before: avoid; }

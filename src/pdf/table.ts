@@ -8,12 +8,15 @@ import { html, renderText, type Markup } from './html';
 
 // More columns do not fit the page's width. They continue in a table with the same row numbers.
 const MAX_COLUMN_COUNT = 6;
+// Two such blocks fit a page, as does one whose rows each wrap to four lines.
+const BLOCK_ROW_COUNT = 12;
 
-function splitColumns(columns: TableColumn[]): TableColumn[][] {
-  const partCount = Math.ceil(columns.length / MAX_COLUMN_COUNT);
-  const partSize = Math.ceil(columns.length / partCount);
-  return Array.from({ length: partCount }, (_, index) =>
-    columns.slice(index * partSize, (index + 1) * partSize),
+/** Splits `items` into the fewest chunks of at most `maxSize`, and of similar size. */
+function splitEvenly<Item>(items: Item[], maxSize: number): Item[][] {
+  const chunkCount = Math.ceil(items.length / maxSize);
+  const chunkSize = Math.ceil(items.length / chunkCount);
+  return Array.from({ length: chunkCount }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
 
@@ -39,18 +42,10 @@ function renderTotalRow(
   </tr>`;
 }
 
-function renderPart(context: DocumentContext, columns: TableColumn[], rows: TableRow[]): Markup {
+function renderGrid(columns: TableColumn[], bodyRows: Markup[]): Markup {
   const headers = columns.map(
     ({ type, label }) => html`<th class="${type}">${renderText(label)}</th>`,
   );
-  const bodyRows = rows.map(
-    (row, index) =>
-      html`<tr>
-        <td class="index muted">${index + 1}</td>
-        ${renderCells(columns, (column) => formatValue(column, row[column.key], context.language))}
-      </tr>`,
-  );
-  const hasTotal = columns.some(({ type }) => type === 'number');
   return html`<table>
     <thead>
       <tr>
@@ -59,9 +54,32 @@ function renderPart(context: DocumentContext, columns: TableColumn[], rows: Tabl
       </tr>
     </thead>
     <tbody>
-      ${bodyRows} ${hasTotal && renderTotalRow(context, columns, rows)}
+      ${bodyRows}
     </tbody>
   </table>`;
+}
+
+function renderColumns(
+  context: DocumentContext,
+  columns: TableColumn[],
+  rows: TableRow[],
+): Markup[] {
+  const bodyRows = rows.map(
+    (row, index) =>
+      html`<tr>
+        <td class="index muted">${index + 1}</td>
+        ${renderCells(columns, (column) => formatValue(column, row[column.key], context.language))}
+      </tr>`,
+  );
+  if (columns.some(({ type }) => type === 'number')) {
+    bodyRows.push(renderTotalRow(context, columns, rows));
+  }
+  if (context.repeatsTableHeaders) return [renderGrid(columns, bodyRows)];
+
+  // Pages then break between blocks, each of which has its own header.
+  return splitEvenly(bodyRows, BLOCK_ROW_COUNT).map(
+    (blockRows) => html`<div class="block">${renderGrid(columns, blockRows)}</div>`,
+  );
 }
 
 export function renderTable(
@@ -71,6 +89,6 @@ export function renderTable(
 ): Markup {
   return html`
     <h3>${renderText(field.label)}</h3>
-    ${splitColumns(field.columns).map((columns) => renderPart(context, columns, rows))}
+    ${splitEvenly(field.columns, MAX_COLUMN_COUNT).map((columns) => renderColumns(context, columns, rows))}
   `;
 }

@@ -1,4 +1,5 @@
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { PAGE_MARGIN_POINTS, type Printer } from '../printer';
 import { moveToTemporaryDirectory } from './filePaths';
@@ -6,6 +7,9 @@ import { moveToTemporaryDirectory } from './filePaths';
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 export const printer: Printer = {
+  // WebKit prints a <thead> once only.
+  repeatsTableHeaders: Platform.OS !== 'ios',
+
   async printToPdf(html, name) {
     const { uri } = await printToFileAsync({
       html,

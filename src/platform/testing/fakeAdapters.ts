@@ -81,6 +81,7 @@ export function createFakeAdapters() {
     fileStore: createFakeFileStore(),
     filePicker: createFakeFilePicker(),
     printer: {
+      repeatsTableHeaders: true,
       printToPdf: jest.fn(async (_html: string, name: string) =>
         createLocalFile({ uri: `file:///cache/${name}`, name }),
       ),

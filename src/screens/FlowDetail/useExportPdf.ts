@@ -18,7 +18,8 @@ export function useExportPdf(flow: FlowDetail) {
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       const images = await loadInlineImages(fileStore, flow.attachments);
-      const html = buildFlowHtml({ flow, images, language, timeZone });
+      const { repeatsTableHeaders } = printer;
+      const html = buildFlowHtml({ flow, images, language, timeZone, repeatsTableHeaders });
       await shareSheet.shareFile(await printer.printToPdf(html, getPdfName(flow)));
     },
   });

@@ -29,10 +29,11 @@ interface TableProps {
   rows: TableRow[];
 }
 
-function getCellClass({ type }: TableColumn): string {
-  const classes = { text: 'flex-[4]', date: 'flex-[3]', number: 'flex-[3] text-right' };
-  return classes[type];
-}
+const CELL_CLASSES: Record<TableColumn['type'], string> = {
+  text: 'flex-[4]',
+  date: 'flex-[3]',
+  number: 'flex-[3] text-right',
+};
 
 function InlineRows({ field: { columns }, rows }: TableProps) {
   const language = useLanguage();
@@ -44,7 +45,7 @@ function InlineRows({ field: { columns }, rows }: TableProps) {
             key={column.key}
             variant="detail"
             color="textMuted"
-            className={getCellClass(column)}
+            className={CELL_CLASSES[column.type]}
           >
             {column.label}
           </Typography>
@@ -53,7 +54,7 @@ function InlineRows({ field: { columns }, rows }: TableProps) {
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} accessible className="flex-row gap-2">
           {columns.map((column) => (
-            <Typography key={column.key} className={getCellClass(column)}>
+            <Typography key={column.key} className={CELL_CLASSES[column.type]}>
               {formatValue(column, row[column.key], language)}
             </Typography>
           ))}
@@ -86,14 +87,14 @@ function RowCards({ field: { columns }, rows }: TableProps) {
   ));
 }
 
-function Totals({ field, rows }: TableProps) {
+function Totals({ field, rows, className }: TableProps & { className: string }) {
   const { t } = useTranslation('flowDetail', { keyPrefix: 'values' });
   const { formatAmount } = useFormatters();
   const columns = getNumberColumns(field);
   if (columns.length === 0) return null;
 
   return (
-    <View className="-mx-2 gap-1.5 rounded-tile bg-input px-2 py-2.5">
+    <View className={`gap-1.5 rounded-tile bg-input py-2.5 ${className}`}>
       {columns.map(({ key, label }) => (
         <View key={key} accessible className="flex-row flex-wrap justify-between gap-x-3">
           <Typography variant="label" className="shrink">
@@ -111,7 +112,8 @@ export function TableValue({ field, rows }: TableProps) {
   const { t } = useTranslation('flowDetail');
   const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
   const maxColumnCount = MAX_INLINE_COLUMN_COUNT[useIsCompactLayout() ? 'compact' : 'regular'];
-  const Rows = field.columns.length <= maxColumnCount ? InlineRows : RowCards;
+  const isInline = field.columns.length <= maxColumnCount;
+  const Rows = isInline ? InlineRows : RowCards;
 
   return (
     <View className="gap-2">
@@ -126,7 +128,7 @@ export function TableValue({ field, rows }: TableProps) {
           onPress={() => setShownCount(shownCount + ROW_COUNT_INCREMENT)}
         />
       )}
-      <Totals field={field} rows={rows} />
+      <Totals field={field} rows={rows} className={isInline ? '-mx-2 px-2' : 'px-3'} />
     </View>
   );
 }
