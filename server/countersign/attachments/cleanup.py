@@ -31,7 +31,7 @@ def list_file_ids(directory: Path, *, modified_before: datetime) -> set[UUID]:
 
 async def delete_unreferenced_files(session: AsyncSession, attachment_directory: Path) -> None:
     """Delete files without a row. A recent file stays, because its row may be uncommitted."""
-    # An empty database beside a full directory is a restore in progress, not a directory of leftovers.
+    # With no attachment row at all, a restore of the database may be in progress.
     if await session.scalar(select(Attachment.id).limit(1)) is None:
         return
     expired_before = get_now() - UNREFERENCED_LIFETIME

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, select, union, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, literal, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.flows.models import Flow, FlowStatus, FlowStep
@@ -24,6 +24,7 @@ UPDATE_SUBMITTED_FLOWS = (
 UPDATE_PARTICIPANT_NAMES = UPDATE_SUBMITTED_FLOWS.values(
     participant_names=func.concat_ws(" ", INITIATOR_NAME, ASSIGNEE_NAMES)
 )
+UPDATE_NAMES_OF_ONE_FLOW = UPDATE_PARTICIPANT_NAMES.where(Flow.id == bindparam("flow_id"))
 
 
 def match_any(user_ids: Collection[UUID]) -> ColumnElement[bool]:
@@ -51,4 +52,4 @@ async def refresh_search_text(session: AsyncSession, user_ids: Collection[UUID])
 
 
 async def refresh_participant_names(session: AsyncSession, flow: Flow) -> None:
-    await session.execute(UPDATE_PARTICIPANT_NAMES.where(Flow.id == flow.id))
+    await session.execute(UPDATE_NAMES_OF_ONE_FLOW, {"flow_id": flow.id})

@@ -82,6 +82,7 @@ class Flow(Base):
         Index(
             "ix_flows_search",
             "search_text",
+            "initiator_manager_id",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
             # Every search scans the pending list, so it is kept far below the default of 4,096 kB.

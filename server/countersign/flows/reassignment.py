@@ -47,7 +47,7 @@ async def reassign_as_approver(
     step = get_actionable_step(flow, step_id, user, resolver)
     if not comment:
         raise CommentRequiredError
-    # A colleague who delegates to this user would hand the step straight back.
+    # If the colleague delegates to this user, the step's approver would not change.
     if user.id in (
         approver_id,
         resolver.get_approver_id(assignee_id=approver_id, initiator_id=flow.initiator_id),

@@ -11,7 +11,21 @@ from countersign.core.schemas import ApiModel, NameText, StorableText
 MAX_COLUMN_COUNT = 20
 MAX_CHOICE_COUNT = 500
 
-FieldKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z][A-Za-z0-9_]*$", max_length=64)]
+# The app's form library ignores these property names, so it could not fill such a field.
+RESERVED_KEYS = ("constructor", "prototype")
+
+
+def check_key_is_not_reserved(key: str) -> str:
+    if key in RESERVED_KEYS:
+        raise ValueError(f"{key!r} is reserved")
+    return key
+
+
+FieldKey = Annotated[
+    str,
+    StringConstraints(pattern=r"^[A-Za-z][A-Za-z0-9_]*$", max_length=64),
+    AfterValidator(check_key_is_not_reserved),
+]
 
 TableRow = dict[StorableText, StorableText]
 FieldValue = StorableText | StrictBool | StrictInt | list[StorableText] | list[TableRow] | None

@@ -37,6 +37,7 @@ def test_definition_may_reach_every_limit():
         ({"fields": [build_field("table", columns=build_columns(1) * 2)]}, "more than once"),
         ({"fields": [build_field("dropdown", choices=["Sales", "Sales"])]}, "more than once"),
         ({"fields": [build_field("text", "items.0")]}, "pattern"),
+        ({"fields": [build_field("text", "constructor")]}, "is reserved"),
         ({"fields": [build_field("date", min="2027-03-02", max="2027-03-01")]}, "is after max"),
     ],
 )

@@ -117,6 +117,7 @@ def create_flows() -> None:
 
 
 def create_flow_indexes() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_index(
         "ix_flows_completed",
         "flows",
@@ -140,7 +141,7 @@ def create_flow_indexes() -> None:
     op.create_index(
         "ix_flows_search",
         "flows",
-        ["search_text"],
+        ["search_text", "initiator_manager_id"],
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 128},
