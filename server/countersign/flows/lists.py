@@ -9,6 +9,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ARRAY, DateTime, Select, Text, Uuid, any_, bindparam, func, select, true, tuple_
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.core.pagination import TIME_CURSOR, Page, PageParameters, build_page, decode_cursor
@@ -81,7 +82,9 @@ def select_matching_ids(scope: FlowScope, parameter_names: frozenset[str]) -> Se
     }
     statement = select(flow_id.label("id"), sort_time.label("sort_time"))
     if scope is FlowScope.HISTORY and "search_text" in parameter_names:
-        statement = statement.join_from(FlowHistoryEntry, Flow)
+        # The join implies this condition, but only the condition can use the search index.
+        is_in_history = Flow.history_user_ids.contains(array([bindparam("user_id", type_=Uuid)]))
+        statement = statement.join_from(FlowHistoryEntry, Flow).where(is_in_history)
     return statement.where(*(conditions[name] for name in conditions if name in parameter_names))
 
 

@@ -3,8 +3,17 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, ForeignKey, ForeignKeyConstraint, Index, Numeric, UniqueConstraint, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import (
+    Computed,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    Numeric,
+    UniqueConstraint,
+    Uuid,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.clock import get_now
@@ -83,6 +92,7 @@ class Flow(Base):
             "ix_flows_search",
             "search_text",
             "initiator_manager_id",
+            "history_user_ids",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
             # Every search scans the pending list, so it is kept far below the default of 4,096 kB.
@@ -118,6 +128,9 @@ class Flow(Base):
         deferred=True,
         deferred_raiseload=True,
     )
+
+    # The users of its FlowHistoryEntry rows, so that the search index can narrow a match to one History.
+    history_user_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
 
     # The sort key of lists: when the draft was last saved, or when the status last changed.
     updated_at: Mapped[datetime]

@@ -50,6 +50,7 @@ def finish_flow(session: AsyncSession, flow: Flow, status: FlowStatus) -> None:
             user_ids |= {step.decider_id, step.assignee_id}
         user_ids |= {entry.actor_id for entry in step.reassignments if not entry.is_by_administrator}
 
+    flow.history_user_ids = sorted(user_ids)
     session.add_all(
         FlowHistoryEntry(
             flow_id=flow.id,

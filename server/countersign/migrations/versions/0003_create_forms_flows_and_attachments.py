@@ -98,6 +98,7 @@ def create_flows() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("history_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
@@ -141,7 +142,7 @@ def create_flow_indexes() -> None:
     op.create_index(
         "ix_flows_search",
         "flows",
-        ["search_text", "initiator_manager_id"],
+        ["search_text", "initiator_manager_id", "history_user_ids"],
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"gin_pending_list_limit": 128},
