@@ -6,8 +6,6 @@ import { createSignedInAdapters, renderApp } from '@/testing/renderApp';
 
 import { createScriptedPushGateway } from '../../dev/standIns/pushGateway';
 
-jest.useFakeTimers();
-
 async function renderWithPermission(permission) {
   const pushGateway = createScriptedPushGateway([createNotification()]);
   const adapters = { ...(await createSignedInAdapters()), pushGateway };

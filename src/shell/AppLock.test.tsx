@@ -6,8 +6,6 @@ import { createSignedInAdapters, renderApp, setAppState } from '@/testing/render
 
 import { LOCK_DELAY_MS } from './useAppLock';
 
-jest.useFakeTimers();
-
 const queryLockScreen = () => screen.queryByText('Countersign is locked');
 
 /** The user passes the prompt at launch only if `passesFirstPrompt`, and fails every later one. */

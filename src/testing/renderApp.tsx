@@ -33,8 +33,10 @@ interface AppOptions {
   routes?: FakeRoutes;
 }
 
-/** Launches the whole app. A request without a route stays pending. */
+/** Launches the whole app on fake timers. A request without a route stays pending. */
 export async function renderApp({ adapters, routes }: AppOptions = {}) {
+  // The cache's timers last for days, and would keep the test process alive.
+  jest.useFakeTimers();
   installFakeWebSocket();
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
