@@ -12,7 +12,7 @@ import type {
   LeaveRequestDetail,
   LeaveSubmission,
   LeaveTypeSummary,
-} from '@/services/generated';
+} from '../../src/services/generated';
 
 import type { AccountKey } from './accounts';
 import { signInToApi } from './server';

@@ -1,1 +1,27 @@
-export const delegation = {};
+export const delegation = {
+  title: 'Delegation',
+  introduction:
+    'A delegate decides your requests while you’re away. Whatever is still undecided comes back to you afterwards.',
+  outgoing: 'Your delegates',
+  incoming: 'You’re covering for',
+  current: 'Active',
+  upcoming: 'Upcoming',
+  withLeave: '{{dates}} · during leave',
+  picker: { label: 'Delegate', placeholder: 'Choose a colleague', title: 'Choose a delegate' },
+  create: {
+    heading: 'New delegation',
+    chooseDelegate: 'Choose a delegate',
+    chooseDates: 'Tap the first day, then the last',
+    summary: '{{name}} decides for you: {{dates}}',
+    save: 'Save delegation',
+    done: 'Delegation saved',
+  },
+  end: {
+    open: 'End delegation to {{name}}, {{dates}}',
+    title: 'End this delegation?',
+    description: 'Your requests will come to you instead of {{name}}.',
+    confirm: 'End delegation',
+    keep: 'Keep it',
+    done: 'Delegation ended',
+  },
+};

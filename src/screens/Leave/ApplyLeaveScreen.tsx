@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@/components/composites/ChipGroup';
+import { EmptyMessage } from '@/components/composites/EmptyMessage';
+import { FormLayout } from '@/components/layouts/FormLayout';
+import { Skeleton, SkeletonGroup } from '@/components/primitives/Skeleton';
+import { useFormatters } from '@/formatting/formatters';
+import { useLeaveOverview } from '@/hooks/leave';
+
+import { ApplyFooter } from './components/ApplyFooter';
+import { DatesCard } from './components/DatesCard';
+import { DelegateCard } from './components/DelegateCard';
+import { DiscardGuard } from './components/DiscardGuard';
+import { OptionsCard } from './components/OptionsCard';
+import { useLeaveForm } from './hooks/useLeaveForm';
+import { useLeaveSubmission } from './hooks/useLeaveSubmission';
+
+const FORM_SKELETON = (
+  <SkeletonGroup>
+    <Skeleton className="h-10 w-2/3 rounded-full" />
+    <Skeleton className="h-[340px] rounded-card" />
+    <Skeleton className="h-44 rounded-card" />
+  </SkeletonGroup>
+);
+
+export function ApplyLeaveScreen() {
+  const { t } = useTranslation('leave');
+  const { formatNumber } = useFormatters();
+  const query = useLeaveOverview();
+  const balances = query.data?.balances ?? [];
+  const form = useLeaveForm(balances);
+  const submission = useLeaveSubmission(form);
+
+  if (!form.balance) {
+    return (
+      <FormLayout title={t('apply.title')} query={query} skeleton={FORM_SKELETON}>
+        <EmptyMessage
+          icon="sunny-outline"
+          title={t('noTypes.title')}
+          description={t('noTypes.description')}
+        />
+      </FormLayout>
+    );
+  }
+
+  const typeOptions = balances.map(({ leaveTypeId, leaveTypeName, available }) => ({
+    value: leaveTypeId,
+    label: `${leaveTypeName} · ${formatNumber(available)}`,
+  }));
+  return (
+    <FormLayout
+      title={t('apply.title')}
+      query={query}
+      footer={<ApplyFooter form={form} submission={submission} />}
+    >
+      <ChipGroup
+        label={t('apply.type')}
+        options={typeOptions}
+        value={form.balance.leaveTypeId}
+        onChange={(leaveTypeId) => form.update({ leaveTypeId })}
+      />
+      <DatesCard form={form} />
+      <OptionsCard form={form} />
+      {form.canDelegate && <DelegateCard form={form} />}
+      <DiscardGuard hasInput={form.hasTypedInput && !submission.isSubmitted} />
+    </FormLayout>
+  );
+}
