@@ -34,7 +34,7 @@ export function AttachmentImage({ attachment, contentFit }: AttachmentImageProps
   return (
     <Image
       source={{ uri }}
-      alt=""
+      accessibilityLabel={attachment.name}
       contentFit={contentFit}
       // A copy in the library's disk cache would outlive sign-out.
       cachePolicy="memory"
