@@ -59,10 +59,10 @@ it('sends no request while signed out', async () => {
   expect(api.requests).toEqual([]);
 });
 
-it('deletes the data of a revoked device', async () => {
+it.each(['device_revoked', 'session_ended'])('deletes the data after %s', async (code) => {
   await AsyncStorage.setItem(CACHE_STORAGE_KEY, '{}');
 
-  const { adapters } = await checkWithResponse(createErrorResponse(401, 'device_revoked'));
+  const { adapters } = await checkWithResponse(createErrorResponse(401, code));
 
   expect(await adapters.secureStorage.getItem('session')).toBeNull();
   expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toBeNull();

@@ -2,13 +2,14 @@ import { isAfter } from 'date-fns/isAfter';
 
 import { applyLanguagePreference } from '@/hooks/language';
 import type { PlatformAdapters } from '@/platform/adapters';
-import { hasErrorCode } from '@/services/ApiError';
+import { ApiError } from '@/services/ApiError';
 import { setApiUrl } from '@/services/client';
 import type { NotificationItem } from '@/services/generated';
 import { fetchNotifications } from '@/services/notifications';
 import { deleteSessionData } from '@/session/lifecycle';
 import { readSecureItem } from '@/session/storage';
 import { usePreferences } from '@/stores/preferences';
+import { isExpiryReason } from '@/stores/session';
 
 import { showNotificationAlert } from './alerts';
 
@@ -41,10 +42,10 @@ export async function runBackgroundCheck(
     const page = await fetchNotifications({ token: session.token });
     await showNewAlerts(adapters, page.items);
   } catch (error) {
-    if (!hasErrorCode(error, 'device_revoked')) {
+    if (!(error instanceof ApiError && isExpiryReason(error.code))) {
       throw error;
     }
     // A lost phone deletes its data even if nobody opens the app again.
-    await deleteSessionData(adapters, session.user, 'device_revoked');
+    await deleteSessionData(adapters, session.user, error.code);
   }
 }

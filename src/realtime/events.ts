@@ -26,16 +26,16 @@ export interface ServerEvent {
   id: string;
 }
 
-type EventListener = (event: ServerEvent) => void;
+type ServerEventListener = (event: ServerEvent) => void;
 
-const listeners = new Set<EventListener>();
+const listeners = new Set<ServerEventListener>();
 
 export function getAffectedKeys({ type, id }: ServerEvent): QueryKey[] {
   // A newer server may send a type that this version of the app does not know.
   return type in AFFECTED_KEYS ? AFFECTED_KEYS[type](id) : [];
 }
 
-export function subscribeToEvents(listener: EventListener): () => void {
+export function subscribeToEvents(listener: ServerEventListener): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }

@@ -1,6 +1,6 @@
 import { create, isAxiosError, isCancel } from 'axios';
 
-import { expireSession, getSessionToken } from '@/stores/session';
+import { endSession, getSessionToken, isExpiryReason } from '@/stores/session';
 
 import { convertAxiosError, isTransientError } from './ApiError';
 import { checkConnectivity } from './connectivity';
@@ -49,8 +49,8 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   // A late 401 for a previous token must not end the current session.
   const usedCurrentToken =
     error.config?.headers.Authorization === getAuthorizationHeaders().Authorization;
-  if (apiError.status === 401 && usedCurrentToken) {
-    expireSession(apiError.code);
+  if (isExpiryReason(apiError.code) && usedCurrentToken) {
+    endSession(apiError.code);
   }
   throw apiError;
 });

@@ -32,7 +32,7 @@ export async function deleteSessionData(
     localAlerts.clearAlerts(),
     backgroundCheck.cancel(),
     keepsDrafts
-      ? writeSecureItem(secureStorage, 'expiredUser', { id, email })
+      ? writeSecureItem(secureStorage, 'expiredUserId', id)
       : deleteUserData(fileStore, id),
     reason === 'device_revoked' && setDeviceSecret(secureStorage, email, undefined),
   ]);
@@ -55,11 +55,11 @@ export async function startSession(
   token: string,
 ): Promise<void> {
   const user = await fetchProfile(token);
-  const expiredUser = await readSecureItem(secureStorage, 'expiredUser');
-  if (expiredUser && expiredUser.id !== user.id) {
-    await deleteUserData(fileStore, expiredUser.id);
+  const expiredUserId = await readSecureItem(secureStorage, 'expiredUserId');
+  if (expiredUserId && expiredUserId !== user.id) {
+    await deleteUserData(fileStore, expiredUserId);
   }
-  await secureStorage.removeItem('expiredUser');
+  await secureStorage.removeItem('expiredUserId');
 
   // A late response of the previous session may have written to the cache.
   queryClient.getQueryCache().clear();

@@ -8,12 +8,12 @@ const INSTALLATION_KEY = 'installation';
 interface SecureItems {
   session: Session;
   /** The user whose session expired, and whose drafts are still on the device. */
-  expiredUser: { id: string; email: string };
+  expiredUserId: string;
   /** The secret that proves this device's trust, by normalized email. */
   deviceSecrets: Record<string, string>;
 }
 
-const SECURE_KEYS: (keyof SecureItems)[] = ['session', 'expiredUser', 'deviceSecrets'];
+const SECURE_KEYS: (keyof SecureItems)[] = ['session', 'expiredUserId', 'deviceSecrets'];
 
 /** Returns null if the item is absent, corrupt, or can no longer be decrypted. */
 export async function readSecureItem<Key extends keyof SecureItems>(

@@ -42,7 +42,7 @@ function LockScreen({ onUnlock }: { onUnlock: () => Promise<void> }) {
           {t('lock.description')}
         </Typography>
       </View>
-      <View className="gap-1 pb-4">
+      <View className="gap-1">
         <Button icon="lock-open-outline" label={t('lock.unlock')} onPress={onUnlock} />
         <Button
           variant="link"

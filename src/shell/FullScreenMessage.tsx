@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentStyle } from '@/components/composites/useContentStyle';
+
 /** A page for content that is shown outside the navigator. */
 export function FullScreenMessage({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle();
   return (
     <ScrollView
       className="flex-1 bg-background"
-      contentContainerClassName="grow px-gutter"
-      contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      contentContainerStyle={[contentStyle, { paddingTop: insets.top }]}
     >
       {children}
     </ScrollView>

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 
 import { subscribeToForeground } from '@/hooks/appState';
 import { usePlatform } from '@/platform/PlatformProvider';
@@ -32,6 +32,7 @@ export function useAppLock() {
 
   useEffect(() => {
     if (isLocked) {
+      Keyboard.dismiss();
       void unlock();
     }
   }, [isLocked, unlock]);

@@ -4,8 +4,9 @@ import type { Profile } from '@/services/generated';
 
 const EXPIRY_REASONS = ['token_expired', 'session_ended', 'device_revoked'] as const;
 
-export type SessionEndReason = (typeof EXPIRY_REASONS)[number] | 'signed_out';
-export type SessionPhase = 'signedOut' | 'passwordChangeRequired' | 'signedIn';
+type ExpiryReason = (typeof EXPIRY_REASONS)[number];
+export type SessionEndReason = ExpiryReason | 'signed_out';
+type SessionPhase = 'signedOut' | 'passwordChangeRequired' | 'signedIn';
 
 export interface Session {
   token: string;
@@ -42,12 +43,9 @@ export function endSession(endReason: SessionEndReason): void {
   }
 }
 
-/** Ends the session if `errorCode`, from a 401 response, says that the token is no longer valid. */
-export function expireSession(errorCode: string): void {
-  const reason = EXPIRY_REASONS.find((expiryReason) => expiryReason === errorCode);
-  if (reason) {
-    endSession(reason);
-  }
+/** Whether `errorCode` says that the token of the request is no longer valid. */
+export function isExpiryReason(errorCode: string): errorCode is ExpiryReason {
+  return EXPIRY_REASONS.some((reason) => reason === errorCode);
 }
 
 export function useSessionPhase(): SessionPhase {

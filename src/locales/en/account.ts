@@ -72,7 +72,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    description: 'Everything that Countersign keeps on this phone will be removed.',
+    description: 'Your offline data and downloads will be removed from this phone.',
     unsyncedDrafts_one:
       '{{count}} draft has changes that are only on this phone. They will be lost.',
     unsyncedDrafts_other:

@@ -74,7 +74,7 @@ export const account: typeof english = {
   signOut: {
     action: 'Đăng xuất',
     title: 'Đăng xuất?',
-    description: 'Mọi dữ liệu Countersign lưu trên điện thoại này sẽ bị xóa.',
+    description: 'Dữ liệu ngoại tuyến và tệp đã tải sẽ bị xóa khỏi điện thoại này.',
     unsyncedDrafts_one: '{{count}} bản nháp có thay đổi chỉ nằm trên điện thoại này và sẽ bị mất.',
     unsyncedDrafts_other:
       '{{count}} bản nháp có thay đổi chỉ nằm trên điện thoại này và sẽ bị mất.',

@@ -43,7 +43,8 @@ export function CodeInput({ code, onChange, onSubmit }: CodeInputProps) {
         inputMode="numeric"
         autoComplete="one-time-code"
         selectionColor="transparent"
-        className="absolute inset-0 text-transparent outline-none"
+        // Android can draw transparent text, and iOS ignores touches below an opacity of 0.01.
+        className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
       />
     </View>
   );
