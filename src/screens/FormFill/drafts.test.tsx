@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '@/platform/testing/fakeAdapters';
-import { clearDrafts, loadDrafts } from '@/stores/drafts';
+import { clearDrafts, loadDrafts, saveDraft } from '@/stores/drafts';
 import { createDraft, unloadDrafts } from '@/testing/drafts';
 import { NETWORK_FAILURE } from '@/testing/fakeApi';
 import { setOnline } from '@/testing/renderScreen';
 
 import {
   createField,
+  flushTasks,
   getLocalDrafts,
   pressButton,
   PURPOSE,
@@ -99,6 +100,20 @@ describe('Save draft', () => {
 
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
     expect(api.getRequests('PUT /flows/*')).toEqual([]);
+  });
+
+  it('does not overwrite later edits when its response arrives after the screen closed', async () => {
+    let respond;
+    const routes = { 'PUT /flows/*': () => new Promise((resolve) => (respond = resolve)) };
+    await renderFormFill([PURPOSE], { draft: createDraft(), routes });
+    await pressButton('Save draft');
+    screen.unmount();
+    await saveDraft(USER_ID, createDraft({ title: 'Edited later' }));
+
+    respond({ attachments: [] });
+    await flushTasks();
+
+    expect(getLocalDrafts()).toMatchObject([{ title: 'Edited later' }]);
   });
 
   it('leaves the draft unsynced if the request fails', async () => {

@@ -37,6 +37,7 @@ export class DraftWriter {
   private lastSync: Promise<void> = Promise.resolve();
   private autosaveTimer: ReturnType<typeof setTimeout> | undefined;
   private isDeleted = false;
+  private isOpen = false;
 
   constructor(private readonly options: DraftWriterOptions) {
     const { draftId, form, openedDraft, uploads, fileStore, getValues } = options;
@@ -47,6 +48,16 @@ export class DraftWriter {
     this.savedJson = JSON.stringify(getValues());
     const isSynced = openedDraft?.isSynced && openedDraft.formVersion === form.version;
     this.syncedJson = isSynced ? this.savedJson : null;
+  }
+
+  open(): void {
+    this.isOpen = true;
+  }
+
+  /** Saves for the last time: a late response must not overwrite what a reopened form has saved. */
+  close(): void {
+    this.saveChanges();
+    this.isOpen = false;
   }
 
   scheduleSave(): void {
@@ -63,7 +74,7 @@ export class DraftWriter {
 
   /** Writes the draft to the device. A failure is reported as the status, never as a rejection. */
   async save(): Promise<SaveStatus> {
-    if (this.isDeleted) return 'empty';
+    if (!this.isOpen || this.isDeleted) return 'empty';
     this.savedJson = JSON.stringify(this.options.getValues());
     // The draft needs its own copy: the form mutates its table rows in place.
     this.draft = this.createDraft(JSON.parse(this.savedJson));

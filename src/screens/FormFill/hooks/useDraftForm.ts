@@ -68,6 +68,7 @@ export function useDraftForm(draftId: string, form: FormDetail, draft: Draft | n
 
 function useAutosave({ subscribe }: FormMethods, writer: DraftWriter): void {
   useEffect(() => {
+    writer.open();
     const unsubscribe = subscribe({
       formState: { values: true },
       callback: () => writer.scheduleSave(),
@@ -77,7 +78,7 @@ function useAutosave({ subscribe }: FormMethods, writer: DraftWriter): void {
     return () => {
       unsubscribe();
       appStateSubscription.remove();
-      writer.saveChanges();
+      writer.close();
     };
   }, [subscribe, writer]);
 }

@@ -1,0 +1,133 @@
+import { captureScreen } from '../support/captureScreen';
+import {
+  attachFiles,
+  chooseDate,
+  chooseForm,
+  drawSignature,
+  fillExpenseClaim,
+  fillExpenseRows,
+  fillSiteInspection,
+  getButton,
+  getTextbox,
+  openForm,
+} from '../support/formFill';
+import { failRoute, goOffline, hangRoute } from '../support/network';
+import { createPdfFile, createPhotoFile } from '../support/sampleFiles';
+import { signIn } from '../support/signIn';
+import { expect, test } from '../support/test';
+
+test.beforeEach(({ page }) => signIn(page, 'employee'));
+
+function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+test('loading states', async ({ page }) => {
+  const restoreRoute = await hangRoute(page, 'GET /forms/*');
+  await chooseForm(page, 'Expense claim');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'form-fill-loading');
+
+  await restoreRoute();
+  await failRoute(page, 'GET /forms/*');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'form-fill-error');
+
+  await failRoute(page, 'GET /forms/*', 404, 'not_found');
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await captureScreen(page, 'form-fill-unavailable');
+});
+
+test('expense claim', async ({ page, context }) => {
+  await openForm(page, 'Expense claim');
+  await expect(page.getByText(/^Goes to/)).toBeVisible();
+  await captureScreen(page, 'form-fill-blank');
+
+  await getTextbox(page, 'Purpose').fill('Team lunch and taxi');
+  await fillExpenseRows(page);
+  await attachFiles(page, 'Photos, for Receipts', [await createPhotoFile(context, 'Lunch.jpg')]);
+  await page.waitForResponse('**/attachments');
+  await getButton(page, 'Submit').click();
+  await expect(page.getByText('Choose a date to continue.')).toBeVisible();
+  await captureScreen(page, 'form-fill-invalid');
+
+  await getButton(page, 'Date').click();
+  await expect(page.getByRole('button', { name: /day 15 / })).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'form-fill-date-sheet');
+});
+
+test('submission states', async ({ page }) => {
+  await openForm(page, 'Expense claim');
+  await fillExpenseClaim(page, 'Team lunch and taxi');
+  await failRoute(page, 'POST /flows/*/submit');
+  await getButton(page, 'Submit').click();
+  await expect(page.getByText(/couldn’t confirm/)).toBeVisible();
+  await captureScreen(page, 'form-fill-submit-failed');
+
+  await hangRoute(page, 'POST /flows/*/submit');
+  await getButton(page, 'Submit').click();
+  await expect(getButton(page, 'Save draft')).toBeDisabled();
+  await captureScreen(page, 'form-fill-submitting');
+});
+
+test('upload states', async ({ page, context }) => {
+  const invoice = await createPdfFile(
+    context,
+    'Hotel invoice for the client workshop in Leeds.pdf',
+  );
+  await openForm(page, 'Expense claim');
+  await failRoute(page, 'POST /attachments', 503, 'storage_unavailable');
+  await attachFiles(page, 'Files, for Receipts', [invoice]);
+  await expect(page.getByText('Retry or remove the failed upload')).toBeVisible();
+  await hangRoute(page, 'POST /attachments');
+  await attachFiles(page, 'Photos, for Receipts', [await createPhotoFile(context, 'Lunch.jpg')]);
+  await page.evaluate(() => localStorage.setItem('dev.cameraPermission', 'denied'));
+  await getButton(page, 'Camera, for Receipts').click();
+  await scrollToTop(page.getByText('Receipts', { exact: true }));
+  await captureScreen(page, 'form-fill-uploads');
+
+  await goOffline(page);
+  await captureScreen(page, 'form-fill-offline');
+});
+
+test('wide table', async ({ page }) => {
+  await openForm(page, 'Purchase order');
+  await getTextbox(page, 'Item, row 1').fill('Standing desks');
+  await getTextbox(page, 'Part number, row 1').fill('SD-160');
+  await getTextbox(page, 'Deliver to, row 1').fill('Leeds office');
+  await chooseDate(page, 'Needed by, row 1');
+  await getTextbox(page, 'Amount, row 1').fill('1250000.50');
+  await getTextbox(page, 'VAT, row 1').fill('250,000');
+  await getTextbox(page, 'VAT, row 1').blur();
+  await scrollToTop(page.getByText(/^Items/));
+  await captureScreen(page, 'form-fill-wide-table');
+});
+
+test('all field types', async ({ page, context }) => {
+  const photo = await createPhotoFile(context, 'Loading bay.jpg');
+  const report = await createPdfFile(context, 'Electrical report.pdf');
+  await openForm(page, 'Site inspection');
+  await fillSiteInspection(page, photo, report);
+  await expect(getButton(page, 'Submit')).toBeEnabled();
+
+  await scrollToTop(page.getByText('Site *'));
+  await captureScreen(page, 'form-fill-types-top');
+  await scrollToTop(page.getByText('Overall condition *'));
+  await captureScreen(page, 'form-fill-types-middle');
+  await scrollToTop(getButton(page, 'Remove Signature.png'));
+  await captureScreen(page, 'form-fill-types-bottom');
+});
+
+test('signature', async ({ page }) => {
+  await openForm(page, 'Contract review');
+  await getButton(page, 'Submit').click();
+  await expect(page.getByText('Sign to continue.')).toBeVisible();
+  await scrollToTop(page.getByText('Sign to continue.'));
+  await captureScreen(page, 'form-fill-required');
+
+  await getButton(page, 'Sign Signature').click();
+  await drawSignature(page);
+  await captureScreen(page, 'form-fill-signature');
+});
