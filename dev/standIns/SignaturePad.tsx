@@ -10,12 +10,14 @@ export function SignaturePad({ ref, ...props }: SignaturePadProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const hasStroke = useRef(false);
 
-  // Setting the size also erases the canvas.
   function resetCanvas() {
     const canvas = canvasRef.current;
-    if (canvas) {
+    const context = canvas?.getContext('2d');
+    if (canvas && context) {
       canvas.width = canvas.clientWidth;
       canvas.height = canvas.clientHeight;
+      context.fillStyle = props.backgroundColor;
+      context.fillRect(0, 0, canvas.width, canvas.height);
     }
     hasStroke.current = false;
   }

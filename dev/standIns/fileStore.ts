@@ -6,6 +6,8 @@ import type { FileStore, LocalFile } from '@/platform/fileStore';
 const KEPT_CACHE = 'kept-files';
 const DOWNLOAD_CACHE = 'downloads';
 
+const objectUrls = new Map<string, string>();
+
 export function createBlobFile(blob: Blob, name: string): LocalFile {
   return { uri: URL.createObjectURL(blob), name, mimeType: blob.type, sizeBytes: blob.size };
 }
@@ -26,9 +28,16 @@ async function storeBlob(cacheName: string, fileId: string, blob: Blob): Promise
   await (await caches.open(cacheName)).put(`/${fileId}`, new Response(blob));
 }
 
+/** A file's URI must be stable, as a path is: an image reloads whenever its URI changes. */
+function getObjectUrl(fileId: string, blob: Blob): string {
+  const objectUrl = objectUrls.get(fileId) ?? URL.createObjectURL(blob);
+  objectUrls.set(fileId, objectUrl);
+  return objectUrl;
+}
+
 async function getStoredUri(cacheName: string, fileId: string): Promise<string | null> {
   const response = await caches.match(`/${fileId}`, { cacheName });
-  return response ? URL.createObjectURL(await response.blob()) : null;
+  return response ? getObjectUrl(fileId, await response.blob()) : null;
 }
 
 function readDataUrl(blob: Blob): Promise<string> {
@@ -63,7 +72,7 @@ export const fileStore: FileStore = {
     }
     const blob = await fetchBlob(url, headers);
     await storeBlob(DOWNLOAD_CACHE, fileId, blob);
-    return URL.createObjectURL(blob);
+    return getObjectUrl(fileId, blob);
   },
 
   async createTemporaryFile(name, mimeType, base64) {

@@ -55,7 +55,8 @@ const CONTENT_STYLES = `
   .block { break-inside: avoid; }
   .block table { table-layout: fixed; }
   .block .index { width: 38pt; }
-  .number { text-align: right; font-variant-numeric: tabular-nums; }
+  .text { min-width: 60pt; }
+  .number { min-width: 76pt; text-align: right; font-variant-numeric: tabular-nums; }
   td.date bdi { white-space: nowrap; }
   .total-row { font-weight: 700; background: ${colors.background}; break-before: avoid; }
   .total-row td { border-bottom: none; }

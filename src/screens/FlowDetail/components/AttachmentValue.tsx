@@ -6,6 +6,7 @@ import type { AttachmentField } from '@/forms/fields';
 import { AttachmentRow, useAttachmentLink } from '@/screens/shared/AttachmentRow';
 import { AttachmentImage } from '@/screens/shared/AttachmentThumbnail';
 import type { AttachmentSummary } from '@/services/generated';
+import tokens from '@/theme/tokens.json';
 
 import { ValueLabel } from './LabeledValue';
 
@@ -30,10 +31,12 @@ function SignatureTile({ attachment }: AttachmentProps) {
   return (
     <Touchable
       {...useAttachmentLink(attachment)}
-      className="bg-white h-24 w-full rounded-tile border border-divider p-3"
+      className="h-24 overflow-hidden rounded-tile border border-divider"
     >
-      <View className="flex-1">
-        <AttachmentImage attachment={attachment} contentFit="contain" />
+      <View className="flex-1 p-3" style={{ backgroundColor: tokens.colors.light.card }}>
+        <View className="flex-1">
+          <AttachmentImage attachment={attachment} contentFit="contain" />
+        </View>
       </View>
     </Touchable>
   );

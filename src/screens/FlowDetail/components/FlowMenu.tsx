@@ -88,7 +88,7 @@ export function FlowMenu({ flow, onReassigned }: { flow: FlowDetail; onReassigne
           key={flow.currentStep.id}
           step={{ flowId: flow.id, stepId: flow.currentStep.id }}
           initiatorId={flow.initiator.id}
-          isOpen={openSheet === 'reassign'}
+          isOpen={openSheet === 'reassign' && flow.canDecide}
           onClose={closeSheet}
           onReassigned={onReassigned}
         />

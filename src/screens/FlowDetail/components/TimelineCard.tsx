@@ -81,7 +81,7 @@ function StepEntry({ step, isLast }: StepProps) {
   return (
     <View role="listitem" className="flex-row gap-3">
       <StepMarker status={step.status} name={name} hasConnector={!isLast} />
-      <View className={`flex-1 gap-1.5 ${isLast ? '' : 'pb-4'}`}>
+      <View className={`flex-1 gap-1.5 ${isLast ? '' : 'pb-5'}`}>
         <View accessible className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="grow basis-[120px]">
             <Typography variant="label">{isViewer ? t('timeline.you') : name}</Typography>
