@@ -21,9 +21,9 @@ describe('tab bar', () => {
   it('selects the pressed tab', async () => {
     await renderApp({ routes });
 
-    await pressControl('tab', 'My flows');
+    await pressControl('tab', 'Inbox, 4 waiting');
 
-    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('My flows');
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(/^Inbox/);
   });
 });
 

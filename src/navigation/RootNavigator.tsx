@@ -1,8 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useColorScheme } from 'react-native';
 
 import { useSessionPhase } from '@/stores/session';
-import { useThemeColors } from '@/theme/colors';
+import { useIsDarkScheme, useThemeColors } from '@/theme/colors';
 
 import { accountScreens, passwordChangeScreens, signedOutScreens } from './groups/accountScreens';
 import { flowDetailScreens } from './groups/flowDetailScreens';
@@ -33,7 +32,7 @@ function useNavigationTheme(): Theme {
   const { primary, background, card, text, divider } = useThemeColors();
   return {
     ...DefaultTheme,
-    dark: useColorScheme() === 'dark',
+    dark: useIsDarkScheme(),
     colors: { primary, background, card, text, border: divider, notification: primary },
   };
 }

@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import tokens from './tokens.json';
 
@@ -16,7 +17,17 @@ export const TINT_CLASSES: Record<Tone, string> = {
   neutral: 'bg-neutral-tint',
 };
 
+function subscribeToColorScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+// react-native-web's useColorScheme resubscribes on each render, and so can miss a change.
+export function useIsDarkScheme(): boolean {
+  return useSyncExternalStore(subscribeToColorScheme, () => Appearance.getColorScheme() === 'dark');
+}
+
 /** Returns the current scheme's color values, for props that cannot take a class name. */
 export function useThemeColors(): Record<ColorName, string> {
-  return useColorScheme() === 'dark' ? tokens.colors.dark : tokens.colors.light;
+  return useIsDarkScheme() ? tokens.colors.dark : tokens.colors.light;
 }

@@ -91,7 +91,7 @@ function SheetContent({
   children,
 }: SheetProps) {
   const { t } = useTranslation();
-  const body = <View className="shrink gap-3 px-gutter">{children}</View>;
+  const body = children && <View className="shrink gap-3 px-gutter">{children}</View>;
   return (
     <View className="shrink gap-4 pb-4 pt-2">
       <View className="flex-row items-center gap-2 pl-gutter pr-2">
@@ -107,7 +107,11 @@ function SheetContent({
         </View>
         <IconButton icon="close" label={t('close')} isDisabled={!isDismissible} onPress={onClose} />
       </View>
-      {isScrollable ? <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView> : body}
+      {body && isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView>
+      ) : (
+        body
+      )}
       {footer ? <View className="gap-2.5 px-gutter">{footer}</View> : null}
     </View>
   );
