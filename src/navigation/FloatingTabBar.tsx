@@ -5,14 +5,14 @@ import {
 import { BlurView } from 'expo-blur';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useColorScheme, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { CountBadge } from '@/components/primitives/CountBadge';
 import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { Typography } from '@/components/primitives/Typography';
-import { useIsDarkScheme, useThemeColors } from '@/theme/colors';
+import { useThemeColors } from '@/theme/colors';
 import tokens from '@/theme/tokens.json';
 
 import type { TabParamList } from './routes';
@@ -29,7 +29,7 @@ const TAB_ICONS = {
 
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const isDark = useIsDarkScheme();
+  const isDark = useColorScheme() === 'dark';
 
   const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
 

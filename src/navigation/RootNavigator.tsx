@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useColorScheme } from 'react-native';
 
 import { useSessionPhase } from '@/stores/session';
-import { useIsDarkScheme, useThemeColors } from '@/theme/colors';
+import { useThemeColors } from '@/theme/colors';
 
 import { accountScreens, passwordChangeScreens, signedOutScreens } from './groups/accountScreens';
 import { flowDetailScreens } from './groups/flowDetailScreens';
@@ -32,7 +33,7 @@ function useNavigationTheme(): Theme {
   const { primary, background, card, text, divider } = useThemeColors();
   return {
     ...DefaultTheme,
-    dark: useIsDarkScheme(),
+    dark: useColorScheme() === 'dark',
     colors: { primary, background, card, text, border: divider, notification: primary },
   };
 }

@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { useColorScheme } from 'react-native';
 
 import tokens from './tokens.json';
 
@@ -17,17 +16,7 @@ export const TINT_CLASSES: Record<Tone, string> = {
   neutral: 'bg-neutral-tint',
 };
 
-function subscribeToColorScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-// react-native-web's useColorScheme resubscribes on each render, and so can miss a change.
-export function useIsDarkScheme(): boolean {
-  return useSyncExternalStore(subscribeToColorScheme, () => Appearance.getColorScheme() === 'dark');
-}
-
 /** Returns the current scheme's color values, for props that cannot take a class name. */
 export function useThemeColors(): Record<ColorName, string> {
-  return useIsDarkScheme() ? tokens.colors.dark : tokens.colors.light;
+  return useColorScheme() === 'dark' ? tokens.colors.dark : tokens.colors.light;
 }
