@@ -22,15 +22,16 @@ function scrollToTop(locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-test('loading states', async ({ page }) => {
-  const restoreRoute = await hangRoute(page, 'GET /forms/*');
+test('loading', async ({ page }) => {
+  await hangRoute(page, 'GET /forms/*');
   await chooseForm(page, 'Expense claim');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'form-fill-loading');
+});
 
-  await restoreRoute();
+test('load failures', async ({ page }) => {
   await failRoute(page, 'GET /forms/*');
-  await page.reload();
+  await chooseForm(page, 'Expense claim');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'form-fill-error');
 
@@ -70,6 +71,15 @@ test('submission states', async ({ page }) => {
   await getButton(page, 'Submit').click();
   await expect(getButton(page, 'Save draft')).toBeDisabled();
   await captureScreen(page, 'form-fill-submitting');
+});
+
+test('table cell error and removed row', async ({ page }) => {
+  await openForm(page, 'Expense claim');
+  await fillExpenseRows(page);
+  await getTextbox(page, 'Amount, row 1').fill('1,234');
+  await getButton(page, 'Remove row 2').focus();
+  await getButton(page, 'Remove row 2').click();
+  await captureScreen(page, 'form-fill-table-error');
 });
 
 test('upload states', async ({ page, context }) => {

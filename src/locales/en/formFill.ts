@@ -3,8 +3,7 @@ export const formFill = {
   submit: 'Submit',
   submitted: 'Submitted',
   alreadySubmitted: 'This request was already submitted.',
-  submitUnconfirmed:
-    'We couldn’t confirm that this was submitted. Your answers are kept, and submitting again won’t send it twice.',
+  submitUnconfirmed: 'We couldn’t confirm it arrived. Submit again; it won’t be sent twice.',
   draft: {
     saved: 'Draft saved',
     notSaved: 'Draft not saved',
@@ -25,6 +24,7 @@ export const formFill = {
   route: {
     goesTo: 'Goes to {{names}}',
     separator: ', then ',
+    more: '{{count}} more',
     delegate: '{{name}} (for {{approver}})',
     noApprover: 'Nobody can approve this yet. Ask your administrator.',
   },

@@ -5,8 +5,7 @@ export const formFill: typeof english = {
   submit: 'Gửi',
   submitted: 'Đã gửi',
   alreadySubmitted: 'Yêu cầu này đã được gửi trước đó.',
-  submitUnconfirmed:
-    'Chưa xác nhận được yêu cầu đã gửi hay chưa. Câu trả lời vẫn được giữ, và gửi lại sẽ không tạo bản trùng.',
+  submitUnconfirmed: 'Chưa xác nhận được việc gửi. Hãy gửi lại; yêu cầu sẽ không bị trùng.',
   draft: {
     saved: 'Đã lưu nháp',
     notSaved: 'Chưa lưu nháp',
@@ -27,6 +26,7 @@ export const formFill: typeof english = {
   route: {
     goesTo: 'Gửi đến {{names}}',
     separator: ', rồi đến ',
+    more: '{{count}} người nữa',
     delegate: '{{name}} (thay {{approver}})',
     noApprover: 'Chưa có ai duyệt được yêu cầu này. Hãy hỏi quản trị viên.',
   },

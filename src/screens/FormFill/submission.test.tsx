@@ -198,6 +198,12 @@ describe('the route preview', () => {
     expect(await screen.findByText('Goes to Sofia Lind (for Lena Weber)')).toBeOnTheScreen();
   });
 
+  it('shortens a long chain', async () => {
+    await renderRoute(createRoute(...[...'ABCDEF'].map((name) => ({ name }))));
+
+    expect(await screen.findByText(/then D, then 2 more$/)).toBeOnTheScreen();
+  });
+
   it('warns when nobody can approve', async () => {
     await renderRoute(createRoute());
 

@@ -1,3 +1,4 @@
+import { get, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/primitives/FieldError';
@@ -19,9 +20,8 @@ export function TableCell({ fieldKey, rowIndex, column }: TableCellProps) {
   const { t } = useTranslation('formFill');
   const path = getCellPath(fieldKey, rowIndex, column.key);
   const { value, setValue, validate, errorCode } = useFieldValue<string>(path);
-  const error = useFieldErrorMessage(column, errorCode);
   const label = t('table.cell', { column: column.label, number: rowIndex + 1 });
-  const isInvalid = error !== undefined;
+  const isInvalid = errorCode !== undefined;
   const inputProps = {
     'aria-label': label,
     value,
@@ -30,14 +30,20 @@ export function TableCell({ fieldKey, rowIndex, column }: TableCellProps) {
     onBlur: validate,
   };
 
-  return (
-    <>
-      {column.type === 'text' && <Input {...inputProps} returnKeyType="done" />}
-      {column.type === 'number' && <NumberInput {...inputProps} className="text-right" />}
-      {column.type === 'date' && (
-        <DateInput label={label} value={value} onChange={setValue} isInvalid={isInvalid} />
-      )}
-      <FieldError message={error} />
-    </>
-  );
+  switch (column.type) {
+    case 'text':
+      return <Input {...inputProps} returnKeyType="done" />;
+    case 'number':
+      return <NumberInput {...inputProps} className="text-right" />;
+    case 'date':
+      return <DateInput label={label} value={value} onChange={setValue} isInvalid={isInvalid} />;
+  }
+}
+
+/** Separate from the cell, which may be too narrow for a sentence. */
+export function TableCellError({ fieldKey, rowIndex, column }: TableCellProps) {
+  const path = getCellPath(fieldKey, rowIndex, column.key);
+  const { errors } = useFormState({ name: path, exact: true });
+  const code = get(errors, `${path}.message`) as string | undefined;
+  return <FieldError message={useFieldErrorMessage(column, code)} />;
 }

@@ -8,7 +8,7 @@ import type { FieldOfType, TableColumn } from '@/forms/fields';
 import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
 import { useScrollAnchor } from '../hooks/useErrorScrolling';
-import { TableCell } from './TableCell';
+import { TableCell, TableCellError } from './TableCell';
 
 const INLINE_WIDTH_CLASSES = { text: 'flex-[3]', date: 'flex-[4]', number: 'flex-[2]' };
 
@@ -56,17 +56,20 @@ export function ColumnHeadings({ columns }: { columns: TableColumn[] }) {
 export const InlineRow = memo(function InlineRow({ field, rowIndex, onRemove }: RowProps) {
   const anchorRef = useScrollAnchor(`${field.key}.${rowIndex}`);
   return (
-    <View ref={anchorRef} collapsable={false} className="flex-row items-start">
-      <View className="flex-1 flex-row gap-2">
-        {field.columns.map((column) => (
-          <View key={column.key} className={`gap-1 ${INLINE_WIDTH_CLASSES[column.type]}`}>
-            <TableCell fieldKey={field.key} rowIndex={rowIndex} column={column} />
-          </View>
-        ))}
-      </View>
-      <View className="pt-0.5">
+    <View ref={anchorRef} collapsable={false} className="gap-1">
+      <View className="flex-row items-center">
+        <View className="flex-1 flex-row gap-2">
+          {field.columns.map((column) => (
+            <View key={column.key} className={INLINE_WIDTH_CLASSES[column.type]}>
+              <TableCell fieldKey={field.key} rowIndex={rowIndex} column={column} />
+            </View>
+          ))}
+        </View>
         <RemoveRowButton rowIndex={rowIndex} onRemove={onRemove} />
       </View>
+      {field.columns.map((column) => (
+        <TableCellError key={column.key} fieldKey={field.key} rowIndex={rowIndex} column={column} />
+      ))}
     </View>
   );
 });
@@ -90,10 +93,11 @@ export const CardRow = memo(function CardRow({ field, rowIndex, onRemove }: RowP
         {field.columns.map((column) => (
           <View
             key={column.key}
-            className={`justify-end gap-1 ${column.type === 'number' && !isCompact ? 'grow basis-2/5' : 'w-full'}`}
+            className={`gap-1 ${column.type === 'number' && !isCompact ? 'grow basis-2/5' : 'w-full'}`}
           >
             <ColumnLabel column={column} />
             <TableCell fieldKey={field.key} rowIndex={rowIndex} column={column} />
+            <TableCellError fieldKey={field.key} rowIndex={rowIndex} column={column} />
           </View>
         ))}
       </View>

@@ -7,6 +7,9 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useRoutePreview } from '@/hooks/useFormFill';
 import type { FormDetail } from '@/services/generated';
 
+// A chain can have 20 steps, and the note is in the pinned footer.
+const MAX_NAME_COUNT = 4;
+
 /** Says who would approve the form with the amounts typed so far. */
 export function useRouteNote(form: FormDetail): string | undefined {
   const { t } = useTranslation('formFill');
@@ -21,5 +24,8 @@ export function useRouteNote(form: FormDetail): string | undefined {
     if (!onBehalfOf) return approver.name;
     return t('route.delegate', { name: approver.name, approver: onBehalfOf.name });
   });
-  return t('route.goesTo', { names: names.join(t('route.separator')) });
+  const hiddenCount = names.length - MAX_NAME_COUNT;
+  const parts = names.slice(0, MAX_NAME_COUNT);
+  if (hiddenCount > 0) parts.push(t('route.more', { count: hiddenCount }));
+  return t('route.goesTo', { names: parts.join(t('route.separator')) });
 }
