@@ -40,9 +40,9 @@ export function renderTimeline(context: DocumentContext): Markup {
     <thead>
       <tr>
         <th class="index">#</th>
-        <th>${t('approver')}</th>
-        <th>${t('status')}</th>
-        <th class="timestamp">${t('decidedAt')}</th>
+        <th>${t('approverColumn')}</th>
+        <th>${t('decisionColumn')}</th>
+        <th class="timestamp">${t('dateColumn')}</th>
       </tr>
     </thead>
     <tbody>

@@ -5,8 +5,8 @@ export const pdf = {
   completed: 'Completed',
   details: 'Details',
   notProvided: 'Not provided',
-  approver: 'Approver',
-  status: 'Decision',
-  decidedAt: 'Date',
+  approverColumn: 'Approver',
+  decisionColumn: 'Decision',
+  dateColumn: 'Date',
   footer: 'Exported from Countersign · Form version {{version}} · Time zone: {{timeZone}}',
 };

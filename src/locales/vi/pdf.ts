@@ -7,8 +7,8 @@ export const pdf: typeof english = {
   completed: 'Ngày hoàn tất',
   details: 'Chi tiết',
   notProvided: 'Không cung cấp',
-  approver: 'Người duyệt',
-  status: 'Quyết định',
-  decidedAt: 'Thời gian',
+  approverColumn: 'Người duyệt',
+  decisionColumn: 'Quyết định',
+  dateColumn: 'Thời gian',
   footer: 'Xuất từ Countersign · Biểu mẫu phiên bản {{version}} · Múi giờ: {{timeZone}}',
 };
