@@ -1,12 +1,19 @@
-"""The lock and the audit entry that accompany an administrator's change."""
+"""Locking, bulk writing and auditing of an administrator's changes."""
 
+from collections.abc import Iterable, Mapping
+from itertools import islice
 from uuid import UUID
 
+from pydantic_core import to_jsonable_python
+from sqlalchemy import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from countersign.audit.models import AuditEntry
 from countersign.audit.recording import record_audit_entry
 from countersign.core.locks import acquire_advisory_lock
 from countersign.users.models import User
+
+BATCH_ROW_COUNT = 1_000
 
 
 async def lock_administration(session: AsyncSession, administrator: User) -> None:
@@ -16,6 +23,8 @@ async def lock_administration(session: AsyncSession, administrator: User) -> Non
     this lock.
     """
     await acquire_advisory_lock(session, f"administration:{administrator.organization_id}")
+    # The previous holder of the lock may have changed this administrator.
+    await session.refresh(administrator, ["role", "is_active"])
 
 
 def record_change(
@@ -29,6 +38,36 @@ def record_change(
         target_id=target_id,
         details=details,
     )
+
+
+async def execute_in_batches(
+    session: AsyncSession, statement: Insert, rows: Iterable[Mapping[str, object]]
+) -> None:
+    """Small batches bound the memory, and let the event loop serve other requests in between."""
+    await session.flush()
+    connection = await session.connection()
+    row_iterator = iter(rows)
+    while batch := list(islice(row_iterator, BATCH_ROW_COUNT)):
+        await connection.execute(statement, batch)
+
+
+async def record_changes(
+    session: AsyncSession,
+    administrator: User,
+    action: str,
+    changes: Iterable[tuple[UUID, Mapping[str, object]]],
+) -> None:
+    """Like record_change for each (target_id, details), without an ORM object for each."""
+    common_values = {
+        "organization_id": administrator.organization_id,
+        "actor_id": administrator.id,
+        "action": action,
+    }
+    rows = (
+        {**common_values, "target_id": target_id, "details": to_jsonable_python(details)}
+        for target_id, details in changes
+    )
+    await execute_in_batches(session, insert(AuditEntry), rows)
 
 
 def assign_attributes(target: object, **values: object) -> dict[str, dict[str, object]]:

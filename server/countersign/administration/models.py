@@ -26,7 +26,7 @@ class Invitation(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     requested_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # Set when the mail server refuses the recipient. The worker skips such a row.
+    # Set when the mail server refuses this mail. The worker skips such a row.
     refused_at: Mapped[datetime | None]
 
 

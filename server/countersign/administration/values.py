@@ -19,6 +19,7 @@ MAX_DAY_COUNT = 366
 MAX_NAME_LENGTH = 200
 
 DAYS_PATTERN = re.compile(r"\+?(\d{1,3}([.,]\d*)?|[.,]\d+)")
+INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
 YEAR_FIRST_PATTERN = re.compile(r"\D*\d{4}")
 # dateutil fills a missing part from its default, so a complete date is one that is equal under both.
 DEFAULT_DATETIMES = (datetime.fromisoformat("2000-01-01"), datetime.fromisoformat("2004-03-03"))
@@ -34,8 +35,8 @@ class DateOrder(StrEnum):
 
 
 def clean_text(text: str) -> str:
-    """Collapse whitespace, drop zero-width spaces and compose accents."""
-    visible_text = text.replace("\u200b", "").replace("\ufeff", "")
+    """Collapse whitespace, drop control characters and zero-width spaces, and compose accents."""
+    visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", text)
     return unicodedata.normalize("NFC", " ".join(visible_text.split()))
 
 

@@ -9,6 +9,7 @@ from babel.numbers import format_decimal
 from jinja2 import Environment, PackageLoader, pass_context
 from jinja2.runtime import Context
 
+from countersign.administration.people.queries import format_person_reference
 from countersign.core.clock import get_now
 
 LOCALE = "en_GB"
@@ -39,6 +40,7 @@ def format_local_time(context: Context, moment: datetime) -> str:
 TEMPLATES = Environment(
     loader=PackageLoader("countersign.workspace"), autoescape=True, trim_blocks=True, lstrip_blocks=True
 )
+TEMPLATES.globals["format_person_reference"] = format_person_reference
 TEMPLATES.filters.update(
     number=format_number, count_of=format_count, date=format_day, age=format_age, datetime=format_local_time
 )

@@ -86,7 +86,19 @@ async def test_refused_address_is_shown_and_blocks_nobody(browser, session, invi
     await run_worker()
 
     assert [message["To"] for message in mail_server.messages] == [other_invitee.email]
-    assert "Address refused" in get_text(await browser.get(f"/people/{invitee.id}"))
+    assert "Invitation refused" in get_text(await browser.get(f"/people/{invitee.id}"))
+
+
+async def test_inviting_everyone_retries_a_refused_invitation(browser, invitee, mail_server, run_worker):
+    mail_server.refusals[invitee.email] = "450 Rate limit reached"
+    await browser.post("/people/invitations")
+    await run_worker()
+    mail_server.refusals.clear()
+
+    await browser.post("/people/invitations")
+    await run_worker()
+
+    assert len(mail_server.messages) == 1
 
 
 async def test_invitation_is_sent_after_an_smtp_outage(browser, settings, invitee, mail_server, run_worker):

@@ -48,6 +48,7 @@ async def test_repeated_balance_import_has_nothing_to_change(browser, employee, 
     ("row", "expected_problem"),
     [
         ("who@alder.example,Annual leave,2027,1", "Row 3 Nobody has the email"),
+        ("{email},Annual leave,2028,", "Row 3 The “Days” cell is empty"),
         ("{email},Gardening,2027,1", "Row 3 There is no leave type"),
         ("{email},Annual leave,27,1", "Row 3 “27” is not a year"),
         ("{email},Annual leave,2028,many", "Row 3 “many” is not a number of days"),

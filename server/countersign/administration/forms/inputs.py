@@ -141,8 +141,6 @@ async def build_step(
     if step.threshold.strip() and condition is None:
         raise RefusalError("Choose the amount to compare, or clear the threshold.", field="amount")
     if step.approver_kind == "manager":
-        if step.approver.strip():
-            raise RefusalError("Choose “A specific person”, or clear this name.", field="approver")
         return ChainStep(approver="manager", condition=condition)
     approver = await resolve_person(session, administrator, step.approver, field="approver")
     return ChainStep(approver=approver.id, condition=condition)

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.imports.people import EMAIL_ALIASES
 from countersign.administration.imports.plans import Change, Plan, Upload
-from countersign.administration.imports.tables import Column, Row
+from countersign.administration.imports.tables import Column, Row, check_cells_are_filled
 from countersign.administration.leave.balances import (
     Balance,
     BalanceKey,
@@ -52,6 +52,7 @@ async def plan_balances(session: AsyncSession, administrator: User, upload: Uplo
     entries: dict[BalanceKey, tuple[Row, User, LeaveType]] = {}
     for row in upload.table.rows:
         with plan.collect_problem(row):
+            check_cells_are_filled(row, COLUMNS)
             user = users_by_email.get(normalize_email(row.cells["email"]))
             leave_type = types_by_name.get(row.cells["leave_type"].casefold())
             if user is None:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.errors import RefusalError
 from countersign.administration.imports.plans import Change, Plan, Upload
-from countersign.administration.imports.tables import Column
+from countersign.administration.imports.tables import Column, check_cells_are_filled
 from countersign.administration.leave.holidays import list_year_holidays
 from countersign.administration.values import MAX_NAME_LENGTH, infer_date_order, parse_date
 from countersign.leave.holidays import add_holidays
@@ -40,6 +40,7 @@ def _build_plan(upload: Upload, existing_dates: set[date]) -> HolidayPlan:
     date_order = upload.date_order or infer_date_order(row.cells["date"] for row in upload.table.rows)
     for row in upload.table.rows:
         with plan.collect_problem(row):
+            check_cells_are_filled(row, COLUMNS)
             day = parse_date(row.cells["date"], date_order)
             name = (row.cells.get("name") or DEFAULT_NAME)[:MAX_NAME_LENGTH]
             if day.year != upload.year:

@@ -4,19 +4,20 @@ import asyncio
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
+from graphlib import TopologicalSorter
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, any_, literal, select
+from sqlalchemy import Text, any_, insert, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from countersign.administration.changes import execute_in_batches, record_changes
 from countersign.administration.imports.plans import Change, Plan, Problem, Upload
 from countersign.administration.imports.tables import Column, Row
 from countersign.administration.people.editing import (
     LANGUAGE_NAMES,
     LAST_ADMINISTRATOR_MESSAGE,
     choose_role,
-    record_person_added,
     update_users,
 )
 from countersign.administration.people.hierarchy import find_cycle_members
@@ -81,20 +82,28 @@ async def import_people(session: AsyncSession, administrator: User, upload: Uplo
     """Return the number of rows that changed something."""
     plan = await plan_people(session, administrator, upload)
     plan.check_no_problems()
-    # Managers are set after the insert, because a manager may come in a later row.
-    new_users = [
-        User(organization_id=administrator.organization_id, **vars(replace(account, manager_id=None)))
-        for account in plan.new_accounts
-    ]
-    session.add_all(new_users)
-    await session.flush()
-    for user, account in zip(new_users, plan.new_accounts, strict=True):
-        user.manager_id = account.manager_id
-        record_person_added(session, administrator, user)
+    await _insert_accounts(session, administrator, plan.new_accounts)
     await update_users(
         session, administrator, {user: vars(new) for user, new in plan.updated_accounts.items()}
     )
     return len(plan.changes)
+
+
+async def _insert_accounts(session: AsyncSession, administrator: User, accounts: list[Account]) -> None:
+    accounts_by_id: dict[UUID | None, Account] = {account.id: account for account in accounts}
+    # Each manager is inserted before their reports, which the foreign key requires.
+    sorted_ids = TopologicalSorter({account.id: [account.manager_id] for account in accounts}).static_order()
+    rows = (
+        {"organization_id": administrator.organization_id, **vars(accounts_by_id[user_id])}
+        for user_id in sorted_ids
+        if user_id in accounts_by_id
+    )
+    await execute_in_batches(session, insert(User), rows)
+    audited_changes = (
+        (account.id, {"email": account.email, "role": account.role, "manager_id": account.manager_id})
+        for account in accounts
+    )
+    await record_changes(session, administrator, "user.created", audited_changes)
 
 
 def _to_account(user: User) -> Account:

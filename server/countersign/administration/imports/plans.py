@@ -54,6 +54,12 @@ class Plan:
         except ValueError as error:
             self.problems.append(Problem(row.number, str(error)))
 
+    def count_changes(self, *, is_new: bool) -> int:
+        problem_rows = {problem.row_number for problem in self.problems}
+        return sum(
+            change.is_new is is_new and change.row_number not in problem_rows for change in self.changes
+        )
+
     def check_no_problems(self) -> None:
         if self.problems:
             raise RefusalError("Nothing was imported, because some rows have problems.")

@@ -48,6 +48,12 @@ class Table(BaseModel):
     ignored_headers: list[str] = []
 
 
+def check_cells_are_filled(row: Row, columns: Sequence[Column]) -> None:
+    for column in columns:
+        if column.is_required and not row.cells[column.key]:
+            raise ValueError(f"The “{column.label}” cell is empty.")
+
+
 def decode_text(content: bytes) -> str:
     try:
         text = content.decode("utf-8-sig")
@@ -88,13 +94,17 @@ def read_xlsx_table(content: bytes, columns: Sequence[Column]) -> Table:
 
 
 def _read_csv_rows(text: str, delimiter: str) -> Iterator[NumberedCells]:
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    # The appended blank line is an empty last row, unless an open quote swallows it with the rows before it.
+    reader = csv.reader(io.StringIO(text + "\n\n", newline=""), delimiter=delimiter, skipinitialspace=True)
     row_number = 0
+    cells: list[str] = []
     try:
         for row_number, cells in enumerate(reader, start=1):
             yield row_number, [clean_text(unescape_formula(cell)) for cell in cells]
     except csv.Error as error:
         raise UnreadableFileError(f"Row {row_number + 1} has a quote that is never closed.") from error
+    if cells:
+        raise UnreadableFileError(f"Row {row_number} has a quote that is never closed.")
 
 
 def _read_sheet_rows(rows: Iterable[Sequence[object]]) -> Iterator[NumberedCells]:

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.administration.changes import record_change
+from countersign.administration.changes import execute_in_batches, record_changes
 from countersign.administration.errors import RefusalError
 from countersign.administration.values import Days
 from countersign.core.schemas import CommentText
@@ -31,7 +31,7 @@ class BalanceKey(NamedTuple):
     year: int
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Balance:
     entitled: Decimal = Decimal(0)
     carried_over: Decimal = Decimal(0)
@@ -118,25 +118,23 @@ async def save_entitlements(
     reason: str,
 ) -> None:
     """Store `entitled` and `carried_over` of `changed`. Call lock_all_users before loading `previous`."""
-    if not changed:
-        return
-    rows = [
+    rows = (
         {**key._asdict(), "entitled": balance.entitled, "carried_over": balance.carried_over}
         for key, balance in changed.items()
-    ]
-    await session.execute(UPSERT_ENTITLEMENT, rows)
-    for key, balance in changed.items():
-        record_change(
-            session,
-            administrator,
-            "leave_balance.set",
-            key.user_id,
-            leaveTypeId=key.leave_type_id,
-            year=key.year,
-            previousEntitled=previous.get(key, Balance()).entitled,
-            entitled=balance.entitled,
-            reason=reason,
-        )
+    )
+    await execute_in_batches(session, UPSERT_ENTITLEMENT, rows)
+
+    def describe_change(key: BalanceKey) -> dict[str, object]:
+        return {
+            "leaveTypeId": key.leave_type_id,
+            "year": key.year,
+            "previousEntitled": previous.get(key, Balance()).entitled,
+            "entitled": changed[key].entitled,
+            "reason": reason,
+        }
+
+    audited_changes = ((key.user_id, describe_change(key)) for key in changed)
+    await record_changes(session, administrator, "leave_balance.set", audited_changes)
     for leave_type_id in {key.leave_type_id for key in changed}:
         user_ids = [key.user_id for key in changed if key.leave_type_id == leave_type_id]
         await publish_event(

@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from countersign.administration.changes import assign_attributes, lock_administration, record_change
 from countersign.administration.errors import RefusalError
 from countersign.administration.people.hierarchy import check_no_cycle
-from countersign.administration.people.queries import get_user, resolve_person
+from countersign.administration.people.queries import extract_email, get_user, resolve_person
 from countersign.administration.values import Email, Name
 from countersign.flows.denormalization import refresh_initiator_managers, refresh_search_text
 from countersign.users.models import Language, Role, User
-from countersign.users.queries import find_user_by_email, normalize_email
+from countersign.users.queries import find_user_by_email
 
 LAST_ADMINISTRATOR_MESSAGE = "This is the last administrator. Make someone else an administrator first."
 LANGUAGE_NAMES = {Language.ENGLISH: "English", Language.VIETNAMESE: "Vietnamese"}
@@ -57,11 +57,6 @@ async def add_person(session: AsyncSession, administrator: User, person: PersonI
     )
     session.add(user)
     await session.flush()
-    record_person_added(session, administrator, user)
-    return user
-
-
-def record_person_added(session: AsyncSession, administrator: User, user: User) -> None:
     record_change(
         session,
         administrator,
@@ -71,6 +66,7 @@ def record_person_added(session: AsyncSession, administrator: User, user: User) 
         role=user.role,
         manager_id=user.manager_id,
     )
+    return user
 
 
 async def update_person(
@@ -86,7 +82,7 @@ async def update_person(
     # An unchanged manager is kept even if deactivated, so that the other fields stay editable.
     current_manager = await session.get(User, user.manager_id) if user.manager_id else None
     manager_id = user.manager_id
-    if current_manager is None or normalize_email(person.manager) != current_manager.email:
+    if current_manager is None or extract_email(person.manager) != current_manager.email:
         manager_id = await _resolve_manager_id(session, administrator, person.manager)
     if manager_id != user.manager_id:
         await check_no_cycle(session, administrator, {user.id: manager_id}, field="manager")

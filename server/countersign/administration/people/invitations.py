@@ -3,7 +3,7 @@
 import time
 from uuid import UUID
 
-from aiosmtplib import SMTPNotSupported, SMTPRecipientsRefused
+from aiosmtplib import SMTPDataError, SMTPNotSupported, SMTPRecipientsRefused
 from sqlalchemy import ColumnElement, Select, Uuid, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -44,7 +44,9 @@ def _select_user_ids(administrator: User, condition: ColumnElement[bool]) -> Sel
 
 
 def _needs_invitation() -> ColumnElement[bool]:
-    return build_status_expression().in_([AccountStatus.NOT_INVITED, AccountStatus.INVITATION_EXPIRED])
+    return build_status_expression().in_(
+        [AccountStatus.NOT_INVITED, AccountStatus.INVITATION_EXPIRED, AccountStatus.INVITATION_REFUSED]
+    )
 
 
 async def count_uninvited_people(session: AsyncSession, administrator: User) -> int:
@@ -93,7 +95,7 @@ async def send_queued_invitations(session: AsyncSession, settings: Settings) -> 
     while time.monotonic() < deadline and (invitation := await session.scalar(next_invitation)):
         try:
             await _send_invitation(session, settings, invitation)
-        except (SMTPRecipientsRefused, SMTPNotSupported):
+        except (SMTPRecipientsRefused, SMTPDataError, SMTPNotSupported):
             invitation.refused_at = get_now()
         else:
             await session.delete(invitation)

@@ -86,7 +86,7 @@ async def list_people(
     people_filter: PeopleFilter = PeopleFilter.CURRENT,
 ) -> Page[Person]:
     conditions = [CONDITIONS_BY_FILTER[people_filter]]
-    if search_text := search_text.strip():
+    if search_text := extract_email(search_text):
         conditions.append(matches_name_or_email(search_text))
     if parameters.cursor:
         conditions.append(tuple_(User.name, User.id) > decode_cursor(parameters.cursor, TEXT_CURSOR))
@@ -131,6 +131,15 @@ async def count_people(session: AsyncSession, administrator: User) -> dict[Peopl
     return dict(zip(CONDITIONS_BY_FILTER, counts.one(), strict=True))
 
 
+def format_person_reference(user: User) -> str:
+    return f"{user.name} <{user.email}>"
+
+
+def extract_email(reference: str) -> str:
+    """Return the address of a reference such as "An Vu <an@example.com>", or else the whole reference."""
+    return normalize_email(reference.strip().removesuffix(">").rpartition("<")[2])
+
+
 async def resolve_person(session: AsyncSession, administrator: User, reference: str, *, field: str) -> User:
     """Return the active user whose email or unique name is `reference`, as typed in the input `field`."""
     reference = clean_text(reference)
@@ -140,7 +149,7 @@ async def resolve_person(session: AsyncSession, administrator: User, reference: 
         session,
         administrator,
         CONDITIONS_BY_FILTER[PeopleFilter.CURRENT],
-        or_(User.email == normalize_email(reference), func.lower(User.name) == func.lower(reference)),
+        or_(User.email == extract_email(reference), func.lower(User.name) == func.lower(reference)),
         limit=2,
     )
     if not matches:

@@ -4,7 +4,13 @@ from fastapi import APIRouter, Response
 
 from countersign.administration.people.editing import LANGUAGE_NAMES, PersonInput, add_person, update_person
 from countersign.administration.people.invitations import count_uninvited_people, invite_everyone
-from countersign.administration.people.queries import PeopleFilter, count_people, get_person, list_people
+from countersign.administration.people.queries import (
+    PeopleFilter,
+    count_people,
+    format_person_reference,
+    get_person,
+    list_people,
+)
 from countersign.administration.records.exports import export_people
 from countersign.auth.sessions import list_devices
 from countersign.core.pagination import PageParameters
@@ -35,10 +41,10 @@ async def show_people(
 
 
 @router.get("/suggestions")
-async def suggest_people(page: AdministratorPage, search: SearchText = "") -> list[dict[str, str]]:
+async def suggest_people(page: AdministratorPage, search: SearchText = "") -> list[str]:
     paging = PageParameters(limit=SUGGESTION_COUNT)
     people = await list_people(page.session, page.administrator, paging, search_text=search)
-    return [{"name": person.user.name, "email": person.user.email} for person in people.items]
+    return [format_person_reference(person.user) for person in people.items]
 
 
 @router.get("/export")

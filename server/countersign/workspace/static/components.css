@@ -134,7 +134,7 @@
   border-top: 1px solid var(--divider);
 }
 .rows > li > .media {
-  flex: 1 1 9rem;
+  flex: 1 1 13rem;
 }
 .rows > li:last-child {
   padding-bottom: 0;
@@ -144,6 +144,10 @@
   border-top: 0;
 }
 
+.rows > li > .media:has(+ .icon-button) {
+  flex-basis: 0;
+}
+
 .table-card {
   position: relative;
   padding: 4px 20px;
@@ -151,6 +155,7 @@
 }
 table {
   width: 100%;
+  min-width: 32rem;
   border-collapse: collapse;
   font-variant-numeric: tabular-nums;
 }

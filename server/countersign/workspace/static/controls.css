@@ -320,3 +320,20 @@ input[autocomplete='one-time-code'] {
   gap: 8px;
   align-items: center;
 }
+
+fieldset:has([value='manager']:checked) .choice-detail {
+  display: none;
+}
+@media (max-width: 30rem) {
+  .column-row {
+    grid-template-columns: minmax(0, 1fr) auto;
+    margin-bottom: 12px;
+  }
+  .column-row input {
+    grid-column: 1 / -1;
+  }
+}
+form[aria-busy] .button {
+  opacity: 0.7;
+  cursor: progress;
+}

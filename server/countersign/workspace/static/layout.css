@@ -97,7 +97,8 @@ p a {
   grid-template-columns: repeat(auto-fit, minmax(min(13rem, 100%), 1fr));
   gap: 16px;
 }
-.narrow {
+.narrow,
+.content:has(> .narrow) > .banner {
   max-width: 42rem;
 }
 
@@ -229,13 +230,16 @@ p a {
     display: flex;
     flex: 1 0 100%;
     order: 1;
-    min-width: 0;
-    overflow-x: auto;
+    flex-wrap: wrap;
+  }
+  .navigation a {
+    padding: 0 14px;
   }
   .account {
     padding: 0;
     border: 0;
   }
+  .navigation .icon,
   .account > :not(form) {
     display: none;
   }

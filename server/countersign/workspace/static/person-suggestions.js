@@ -8,9 +8,9 @@ async function loadSuggestions(input) {
     `${input.dataset.suggestionsUrl}?${new URLSearchParams({ search: searchText })}`,
   );
   if (!response.ok || response.redirected) return;
-  const people = await response.json();
+  const references = await response.json();
   if (input.value === searchText) {
-    input.list.replaceChildren(...people.map((person) => new Option(person.name, person.email)));
+    input.list.replaceChildren(...references.map((reference) => new Option(reference)));
   }
 }
 

@@ -55,7 +55,11 @@
   <ul class="rows">
     {% for record in recent_records %}
     <li>
-      {{ display.media(display.avatar(record.actor) if record.actor else display.tile("archive"), record.title, [record.subject, "by " ~ record.actor.name if record.actor] | select | join(" · ")) }}
+      {{ display.media(
+        display.avatar(record.actor) if record.actor else display.tile("archive"),
+        record.title,
+        [record.actor.name if record.actor, record.subject or record.details | join(" · ")] | select | unique | join(" · "),
+      ) }}
       <span class="detail">{{ record.created_at | datetime }}</span>
     </li>
     {% endfor %}

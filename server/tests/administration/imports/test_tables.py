@@ -32,6 +32,7 @@ def create_workbook(*sheets):
         pytest.param("\ufeffName,Email\r\nZoë Ng,zoe@alder.example\r\n", id="BOM and CRLF"),
         pytest.param("Name;Email\nZoë Ng;zoe@alder.example", id="semicolons"),
         pytest.param("sep=;\nName;Email\nZoë Ng;zoe@alder.example", id="separator hint"),
+        pytest.param('"Name";"Email"\r"Zoë Ng";"zoe@alder.example"\r', id="quotes and CR"),
         pytest.param("Name\tEmail\nZoë Ng\tzoe@alder.example", id="tabs"),
         pytest.param("WORK_E-MAIL , name\nzoe@alder.example,Zoë Ng", id="header case and order"),
         pytest.param('Name, Email\n Zoë\u00a0 Ng , "zoe@alder.example"', id="spaces"),
@@ -66,6 +67,7 @@ def test_unknown_column_is_reported():
         (b"Name,Phone\nAn,1", "headings “Name”, “Email”"),
         (b"Name,Email,Work email\nAn,a,b", "“Email” and “Work email” mean the same"),
         (b"Name,Email\nNg, An,a@b.example", "Row 2 has more cells"),
+        (b'Name,Email,Desk\nAn,a@b.example,"4\nBo,b@b.example,5', "Row 2 has a quote that is never closed"),
         (b"Name,Email\n", "no rows"),
     ],
 )

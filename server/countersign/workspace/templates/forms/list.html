@@ -22,7 +22,7 @@
   </table>
 </div>
 {% else %}
-{% call display.empty("document", "No forms yet", "Start from a template, and people can use it in the app within a minute.") %}
+{% call display.empty("document", "No forms yet", "Start from a template, and people can use it as soon as you publish.") %}
 {{ controls.link_button("New form", "/admin/forms/new", "primary", "add") }}
 {% endcall %}
 {% endif %}

@@ -5,12 +5,11 @@
 {% block back %}{{ display.back("Imports", upload_path) }}{% endblock %}
 {% block description %}{{ upload.file_name }} · Nothing has changed yet.{% endblock %}
 {% block content %}
-{% set new_count = plan.changes | selectattr("is_new") | list | length %}
 <div class="grid">
-  {{ display.figure("New", new_count) }}
-  {{ display.figure("Updated", plan.changes | length - new_count) if not is_holidays }}
+  {{ display.figure("New", plan.count_changes(is_new=true)) }}
+  {{ display.figure("Updated", plan.count_changes(is_new=false)) if not is_holidays }}
   {{ display.figure("Already up to date", plan.unchanged_count) }}
-  {{ display.figure("Problems", plan.problems | length) }}
+  {{ display.figure("Problems", plan.problems | length, is_negative=plan.problems) }}
 </div>
 {% if upload.table.ignored_headers %}{{ display.banner("These columns are ignored: " ~ upload.table.ignored_headers | join(", ") ~ ".") }}{% endif %}
 {% if is_holidays and plan.other_year_count %}{{ display.banner(plan.other_year_count | count_of("day", "days") ~ " outside " ~ upload.year ~ " will be left out.") }}{% endif %}

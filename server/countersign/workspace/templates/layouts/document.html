@@ -11,6 +11,7 @@
   <link rel="stylesheet" href="/admin/static/{{ stylesheet }}.css">
   {% endfor %}
   <script type="module" src="/admin/static/person-suggestions.js"></script>
+  <script type="module" src="/admin/static/single-submit.js"></script>
 </head>
 <body>
 {% block body required %}{% endblock %}

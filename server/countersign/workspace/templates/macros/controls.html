@@ -41,7 +41,7 @@
 {%- endmacro %}
 
 {% macro person(name, label, user=none, hint="") -%}
-{{ input(name, label, user.email if user else "", hint=hint, placeholder="Type a name or email", autocomplete="off",
+{{ input(name, label, format_person_reference(user) if user else "", hint=hint, placeholder="Type a name or email", autocomplete="off",
   list=name ~ "-suggestions", **{"data-suggestions-url": "/admin/people/suggestions"}) }}
 <datalist id="{{ name }}-suggestions"></datalist>
 {%- endmacro %}

@@ -34,7 +34,7 @@
   "active": ("Active", "success"),
   "not_invited": ("Not invited", "neutral"),
   "invitation_queued": ("Sending invitation", "info"),
-  "invitation_refused": ("Address refused", "danger"),
+  "invitation_refused": ("Invitation refused", "danger"),
   "invited": ("Invited", "info"),
   "invitation_expired": ("Invitation expired", "warning"),
   "deactivated": ("Deactivated", "neutral"),
@@ -60,8 +60,8 @@
 </header>
 {%- endmacro %}
 
-{% macro figure(label, value, href=none) -%}
-{% set content %}<span class="figure-label">{{ label }}</span><span class="figure">{{ value | number }}</span>{% endset %}
+{% macro figure(label, value, href=none, is_negative=false) -%}
+{% set content %}<span class="figure-label">{{ label }}</span><span class="figure {{ 'negative' if is_negative }}">{{ value | number }}</span>{% endset %}
 {% if href %}<a class="card card-link" href="{{ href }}">{{ content }}</a>{% else %}<div class="card">{{ content }}</div>{% endif %}
 {%- endmacro %}
 

@@ -24,7 +24,7 @@
       {% if status == "invited" %}
       <p class="muted">Their temporary password works until {{ user.temporary_password_expires_at | datetime }}.</p>
       {% elif status == "invitation_refused" %}
-      <p class="muted">The mail server refused their address. Correct it, then invite them again.</p>
+      <p class="muted">The mail server refused the invitation. Check their address, then invite them again.</p>
       {% endif %}
       {% if status not in ("active", "invitation_queued") %}
       {% call controls.post(path ~ "/invitation", "stack") %}{{ controls.button("Email an invitation", icon_name="mail") }}{% endcall %}
