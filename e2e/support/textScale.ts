@@ -21,12 +21,12 @@ export async function scaleText(page: Page, scale: number): Promise<() => Promis
       return Infinity;
     }
 
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')].map(
-      (element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontSize, lineHeight, cssText: element.style.cssText };
-      },
-    );
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
+    ].map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, cssText: element.style.cssText };
+    });
     for (const { element, fontSize, lineHeight } of texts) {
       const elementScale = Math.min(requestedScale, getMaximumScale(element));
       element.style.fontSize = `calc(${fontSize} * ${elementScale})`;

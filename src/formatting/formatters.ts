@@ -7,7 +7,7 @@ function createFormatters(language: Language) {
   return { ...createDateFormatters(language), ...createNumberFormatters(language) };
 }
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 export const FORMATTERS: Record<Language, Formatters> = {
   en: createFormatters('en'),

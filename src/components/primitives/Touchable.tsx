@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isDisabled?: boolean;
   ref?: Ref<View>;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,23 +8,19 @@ import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
 import { SearchInput } from '@/components/composites/SearchInput';
 import { ListLayout } from '@/components/layouts/ListLayout';
-import { Chip } from '@/components/primitives/Chip';
-import { useFormatters } from '@/formatting/formatters';
 import { useFlowList } from '@/hooks/useFlowList';
-import type { StackScreenProps } from '@/navigation/routes';
 import { FlowRow } from '@/screens/shared/FlowRow';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
 import { useFormFilter } from '@/screens/shared/useFormFilter';
 import { useSearch } from '@/screens/shared/useSearch';
 
-import { DateRangeSheet } from './components/DateRangeSheet';
+import { DateRangeFilter } from './components/DateRangeFilter';
+import { FilterChip } from './components/FilterChip';
 
-export function HistoryScreen({ navigation }: StackScreenProps<'History'>) {
+export function HistoryScreen() {
   const { t } = useTranslation('lists');
-  const { formatDateRange } = useFormatters();
   const [formId, setFormId] = useState<string>();
   const [range, setRange] = useState<DateRange | null>(null);
-  const [isChoosingDates, setIsChoosingDates] = useState(false);
   const { inputProps, searchText, clearSearch } = useSearch();
   const formFilter = useFormFilter(formId, setFormId);
   const query = useFlowList({
@@ -50,27 +47,12 @@ export function HistoryScreen({ navigation }: StackScreenProps<'History'>) {
           placeholder={t('filters.allForms')}
           onPress={formFilter.openSheet}
         />
-        <FilterChip
-          name={t('history.dateTitle')}
-          value={range && formatDateRange(range.start, range.end)}
-          placeholder={t('history.anyDate')}
-          onPress={() => setIsChoosingDates(true)}
-        />
+        <DateRangeFilter value={range} onChange={setRange} />
       </View>
     </>
   );
   const isFiltered = Boolean(searchText ?? formId ?? range);
-  const empty = isFiltered ? (
-    <NoResultsMessage onClear={clearFilters} />
-  ) : (
-    <EmptyMessage
-      icon="time-outline"
-      tone="info"
-      title={t('history.empty')}
-      description={t('history.emptyDescription')}
-      action={{ label: t('startFlow.title'), onPress: () => navigation.navigate('StartFlow') }}
-    />
-  );
+  const empty = isFiltered ? <NoResultsMessage onClear={clearFilters} /> : <HistoryEmptyMessage />;
 
   return (
     <ListLayout title={t('history.title')} query={query} controls={controls}>
@@ -81,34 +63,20 @@ export function HistoryScreen({ navigation }: StackScreenProps<'History'>) {
         empty={empty}
       />
       {formFilter.sheet}
-      {isChoosingDates && (
-        <DateRangeSheet
-          value={range}
-          onChange={setRange}
-          onClosed={() => setIsChoosingDates(false)}
-        />
-      )}
     </ListLayout>
   );
 }
 
-interface FilterChipProps {
-  name: string;
-  value: string | null | undefined;
-  placeholder: string;
-  onPress: () => void;
-}
-
-function FilterChip({ name, value, placeholder, onPress }: FilterChipProps) {
-  const label = value ?? placeholder;
+function HistoryEmptyMessage() {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
   return (
-    <Chip
-      role="button"
-      label={label}
-      aria-label={`${name}: ${label}`}
-      trailingIcon="chevron-down"
-      isSelected={Boolean(value)}
-      onPress={onPress}
+    <EmptyMessage
+      icon="time-outline"
+      tone="info"
+      title={t('history.empty')}
+      description={t('history.emptyDescription')}
+      action={{ label: t('startFlow.title'), onPress: () => navigation.navigate('StartFlow') }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/composites/ChipGroup';
@@ -51,14 +52,6 @@ export function MyFlowsScreen({ navigation, route }: TabScreenProps<'MyFlows'>) 
       {tab === 'draft' && <UnreadableDraftsBanner />}
     </>
   );
-  const startButton = (
-    <IconButton
-      icon="add"
-      variant="primary"
-      label={t('startFlow.title')}
-      onPress={() => navigation.navigate('StartFlow')}
-    />
-  );
   const isFiltered = Boolean(searchText ?? formId ?? startDate);
   const empty = isFiltered ? (
     <NoResultsMessage onClear={clearFilters} />
@@ -70,12 +63,25 @@ export function MyFlowsScreen({ navigation, route }: TabScreenProps<'MyFlows'>) 
     <ListLayout
       isTabRoot
       title={t('myFlows.title')}
-      action={startButton}
+      action={<StartFlowButton />}
       query={query}
       controls={controls}
     >
       <MyFlowsList key={tab} query={query} items={items} empty={empty} />
       {formFilter.sheet}
     </ListLayout>
+  );
+}
+
+function StartFlowButton() {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="add"
+      variant="primary"
+      label={t('startFlow.title')}
+      onPress={() => navigation.navigate('StartFlow')}
+    />
   );
 }

@@ -52,12 +52,7 @@ export function StartFlowScreen() {
   const empty = hasForms ? (
     <NoResultsMessage description={t('startFlow.noResultsDescription')} onClear={clearFilters} />
   ) : (
-    <EmptyMessage
-      icon="document-text-outline"
-      tone="info"
-      title={t('startFlow.empty')}
-      action={{ label: t('startFlow.emptyAction'), onPress: () => query.refetch() }}
-    />
+    <NoFormsMessage onCheckAgain={() => query.refetch()} />
   );
 
   return (
@@ -69,5 +64,17 @@ export function StartFlowScreen() {
         empty={empty}
       />
     </ListLayout>
+  );
+}
+
+function NoFormsMessage({ onCheckAgain }: { onCheckAgain: () => unknown }) {
+  const { t } = useTranslation('lists');
+  return (
+    <EmptyMessage
+      icon="document-text-outline"
+      tone="info"
+      title={t('startFlow.empty')}
+      action={{ label: t('startFlow.emptyAction'), onPress: onCheckAgain }}
+    />
   );
 }
