@@ -9,6 +9,7 @@ import { ToastHost } from '@/components/composites/Toast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PlatformAdapters } from '@/platform/adapters';
 import { PlatformProvider } from '@/platform/PlatformProvider';
+import { useSessionPhase } from '@/stores/session';
 
 interface AppProvidersProps {
   adapters: PlatformAdapters;
@@ -18,6 +19,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ adapters, queryClient, children }: AppProvidersProps) {
   const isOnline = useIsOnline();
+  const isSignedIn = useSessionPhase() === 'signedIn';
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -25,7 +27,8 @@ export function AppProviders({ adapters, queryClient, children }: AppProvidersPr
           <PlatformProvider adapters={adapters}>
             <QueryClientProvider client={queryClient}>
               <OfflineContext value={!isOnline}>{children}</OfflineContext>
-              <ToastHost />
+              {/* A toast of an ended session must not appear over Sign-in. */}
+              {isSignedIn && <ToastHost />}
             </QueryClientProvider>
           </PlatformProvider>
         </KeyboardProvider>

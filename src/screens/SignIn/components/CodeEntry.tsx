@@ -1,8 +1,9 @@
 import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { showToast } from '@/components/composites/Toast';
+import { Banner } from '@/components/composites/Banner';
 import { Button } from '@/components/primitives/Button';
 import { IconTile } from '@/components/primitives/IconTile';
 import { Typography } from '@/components/primitives/Typography';
@@ -12,9 +13,7 @@ import { CODE_LENGTH, parseCode } from '@/session/signInCode';
 
 import { AuthHeading } from './AuthHeading';
 import { CodeInput } from './CodeInput';
-import { useCountdown } from './useCountdown';
-
-const RESEND_DELAY_SECONDS = 60;
+import { ResendButton } from './ResendButton';
 
 interface CodeEntryProps {
   challenge: string;
@@ -24,29 +23,18 @@ interface CodeEntryProps {
   onSubmit?: () => void;
 }
 
-function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** The heading and boxes for a mailed code, with Paste and Resend. */
 export function CodeEntry({ challenge, email, code, onChange, onSubmit }: CodeEntryProps) {
   const { t } = useTranslation('account');
   const resend = useResendCode();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const [isClipboardEmpty, setIsClipboardEmpty] = useState(false);
 
   async function pasteCode() {
     const pastedCode = parseCode(await getStringAsync());
     if (pastedCode.length === CODE_LENGTH) {
       onChange(pastedCode);
-    } else {
-      showToast(t('code.emptyClipboard'), 'info');
     }
-  }
-
-  function handleResent() {
-    restart();
-    onChange('');
-    showToast(t('code.resent'));
+    setIsClipboardEmpty(pastedCode.length < CODE_LENGTH);
   }
 
   return (
@@ -65,20 +53,18 @@ export function CodeEntry({ challenge, email, code, onChange, onSubmit }: CodeEn
           label={t('code.paste')}
           onPress={pasteCode}
         />
-        {remainingSeconds > 0 ? (
-          <Typography variant="detail" color="textMuted">
-            {t('code.resendIn', { time: formatCountdown(remainingSeconds) })}
-          </Typography>
-        ) : (
-          <Button
-            variant="link"
-            size="compact"
-            label={t('code.resend')}
-            isLoading={resend.isPending}
-            onPress={() => resend.mutate(challenge, { onSuccess: handleResent })}
-          />
-        )}
+        <ResendButton
+          isLoading={resend.isPending}
+          onResend={(onSent) => {
+            onChange('');
+            resend.mutate(challenge, { onSuccess: onSent });
+          }}
+        />
       </View>
+      {isClipboardEmpty && code.length < CODE_LENGTH && (
+        <Banner message={t('code.emptyClipboard')} />
+      )}
+      {resend.isSuccess && code === '' && <Banner tone="success" message={t('code.resent')} />}
       <ErrorBanner error={resend.error} />
     </>
   );
