@@ -8,6 +8,7 @@ import {
   openForm,
   reopenDraft,
   submitForm,
+  uploadFile,
 } from './support/formFill';
 import { failRoute, goOffline, goOnline, hangRoute, waitForCachedText } from './support/network';
 import { createPdfFile } from './support/sampleFiles';
@@ -33,8 +34,9 @@ test('an app killed during an upload reopens the draft and finishes it', async (
   context,
 }) => {
   const restoreRoute = await hangRoute(page, 'POST /attachments');
+  const uploadRequest = page.waitForRequest('**/attachments');
   await attachFiles(page, 'Files, for Receipts', [await createPdfFile(context, 'Taxi.pdf')]);
-  await page.waitForRequest('**/attachments');
+  await uploadRequest;
   await page.goto('about:blank');
   await restoreRoute();
 
@@ -67,8 +69,7 @@ test('a saved draft opens with its file on another device', async ({
   context,
   openDevice,
 }) => {
-  await attachFiles(page, 'Files, for Receipts', [await createPdfFile(context, 'Taxi.pdf')]);
-  await page.waitForResponse('**/attachments');
+  await uploadFile(page, 'Files, for Receipts', await createPdfFile(context, 'Taxi.pdf'));
   await getButton(page, 'Save draft').click();
   await expect(page.getByText('Saved to My flows')).toBeVisible();
   const otherPage = await openDevice();
@@ -81,8 +82,7 @@ test('a saved draft opens with its file on another device', async ({
 });
 
 test('a removed file is not submitted', async ({ page, context }) => {
-  await attachFiles(page, 'Files, for Receipts', [await createPdfFile(context, 'Taxi.pdf')]);
-  await page.waitForResponse('**/attachments');
+  await uploadFile(page, 'Files, for Receipts', await createPdfFile(context, 'Taxi.pdf'));
 
   await getButton(page, 'Remove Taxi.pdf').click();
 

@@ -10,6 +10,7 @@ import {
   getButton,
   getTextbox,
   openForm,
+  uploadFile,
 } from '../support/formFill';
 import { failRoute, goOffline, hangRoute } from '../support/network';
 import { createPdfFile, createPhotoFile } from '../support/sampleFiles';
@@ -48,8 +49,7 @@ test('expense claim', async ({ page, context }) => {
 
   await getTextbox(page, 'Purpose').fill('Team lunch and taxi');
   await fillExpenseRows(page);
-  await attachFiles(page, 'Photos, for Receipts', [await createPhotoFile(context, 'Lunch.jpg')]);
-  await page.waitForResponse('**/attachments');
+  await uploadFile(page, 'Photos, for Receipts', await createPhotoFile(context, 'Lunch.jpg'));
   await getButton(page, 'Submit').click();
   await expect(page.getByText('Choose a date to continue.')).toBeVisible();
   await captureScreen(page, 'form-fill-invalid');

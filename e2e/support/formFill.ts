@@ -43,6 +43,14 @@ export async function attachFiles(page: Page, buttonName: string, files: TestFil
   await (await fileChooser).setFiles(files);
 }
 
+/** Attaches `file`, and waits until the server has answered its upload. */
+export async function uploadFile(page: Page, buttonName: string, file: TestFile): Promise<void> {
+  await Promise.all([
+    page.waitForResponse('**/attachments'),
+    attachFiles(page, buttonName, [file]),
+  ]);
+}
+
 /** Draws on the open signature pad. */
 export async function drawSignature(page: Page): Promise<void> {
   await page.getByRole('img', { name: 'Signature pad' }).hover({ position: { x: 50, y: 160 } });

@@ -1,6 +1,6 @@
 import type { FormField } from './fields';
 
-export const MAX_FLOW_ATTACHMENT_COUNT = 10;
+const MAX_FLOW_ATTACHMENT_COUNT = 10;
 export const MAX_ATTACHMENT_SIZE_BYTES = 15 * 1024 * 1024;
 
 const MIME_TYPE_BY_EXTENSION = {

@@ -12,7 +12,7 @@ export interface Upload extends Omit<LocalFile, 'uri'> {
   isUploaded: boolean;
 }
 
-export interface UploadOwner {
+interface UploadOwner {
   type: 'flow' | 'leave';
   id: string;
   /** If it rejects, the upload fails with its error. */

@@ -33,7 +33,7 @@ it('renders one input once for a keystroke in a 200-field form, autosave include
   const getInputRenders = recordRenders(TextInput);
 
   typeText('Field120', 'a');
-  await screen.findByText('Draft saved', {}, { timeout: 30_000 });
+  await screen.findByText('Draft saved');
 
   expect(getLabels(getInputRenders())).toEqual(['Field120']);
 });

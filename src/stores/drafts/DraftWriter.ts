@@ -12,7 +12,7 @@ import { DraftTooLargeError } from './storage';
 
 const AUTOSAVE_DELAY_MS = 400;
 
-export type SaveStatus = 'empty' | 'saved' | 'storageFull' | 'tooLarge';
+type SaveStatus = 'empty' | 'saved' | 'storageFull' | 'tooLarge';
 
 interface DraftWriterOptions {
   userId: string;

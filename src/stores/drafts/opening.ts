@@ -5,7 +5,7 @@ import type { FlowDetail } from '@/services/generated';
 
 import { deleteDraft, loadDrafts, saveDraft, useDraftsStore, type Draft } from '.';
 
-export type OpenedDraft =
+type OpenedDraft =
   | { status: 'open'; draft: Draft | null; wasUnreadable: boolean }
   | { status: 'submitted' }
   | { status: 'deleted' };

@@ -60,6 +60,9 @@ function createRoutes(form) {
   };
 }
 
+// With real timers, toast and sheet animations would update state outside act().
+jest.useFakeTimers();
+
 beforeEach(unloadDrafts);
 
 /** Opens a blank form of `fields`, or `draft` from the device, or `flowId` from the server. */
@@ -81,7 +84,7 @@ export async function renderFormFill(fields, { form, draft, flowId, routes, ...o
 
 /** Runs the pending promises and the zero-delay timers in which queries notify their observers. */
 export function flushTasks() {
-  return act(() => new Promise((resolve) => setTimeout(resolve)));
+  return act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 export function typeText(label, text) {
