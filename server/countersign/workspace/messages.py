@@ -1,7 +1,5 @@
 """The words that the workspace shows for validation errors and for the errors of other packages."""
 
-from math import ceil
-
 from pydantic_core import ErrorDetails
 
 from countersign.administration.errors import RefusalError
@@ -35,9 +33,7 @@ def convert_domain_error(error: DomainError) -> RefusalError:
     if error.code not in MESSAGES_BY_CODE:
         raise error
     field, message = MESSAGES_BY_CODE[error.code]
-    details = dict(error.details or {})
-    details["retryAfterMinutes"] = ceil(int(details.get("retryAfterSeconds") or 60) / 60)
-    return RefusalError(message.format_map(details), field=field)
+    return RefusalError(message.format_map(error.details or {}), field=field)
 
 
 def describe_validation_error(error: ErrorDetails) -> str:

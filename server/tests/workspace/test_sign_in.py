@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from countersign.auth.hashing import hash_secret
+from countersign.auth.throttling import MAX_ATTEMPT_COUNT
 from countersign.core.clock import get_now
 from countersign.users.models import Role
 from dev.accounts import PASSWORD
@@ -46,6 +47,15 @@ async def test_wrong_password_keeps_the_email_and_never_echoes_the_password(brow
     assert "don’t match" in get_text(response)
     assert get_input_value(response, "email") == administrator.email
     assert "wrong-password-1" not in response.text
+
+
+async def test_throttled_sign_in_names_the_delay(browser, administrator):
+    for _ in range(MAX_ATTEMPT_COUNT):
+        await browser.post("/sign-in", email=administrator.email, password="wrong")
+
+    response = await browser.post("/sign-in", email=administrator.email, password=PASSWORD)
+
+    assert "Try again in 15 min" in get_text(response)
 
 
 async def test_employee_is_refused_and_gets_no_code(browser, session, administrator, task_queue):

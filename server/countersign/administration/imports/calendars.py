@@ -10,6 +10,7 @@ from countersign.administration.errors import UnreadableFileError
 from countersign.administration.imports.tables import MAX_ROW_COUNT, Row, Table, decode_text
 from countersign.administration.values import clean_text
 
+UNREADABLE_MESSAGE = "This is not a readable .ics calendar with events. Export it again."
 MAX_EVENT_DAY_COUNT = 366
 TIME_RULE_PARTS = ("BYHOUR", "BYMINUTE", "BYSECOND")
 
@@ -20,8 +21,10 @@ def read_calendar_table(content: bytes, year: int) -> Table:
         # Bytes, because from_ical treats a one-line string as a file path.
         calendars = Calendar.from_ical(decode_text(content).encode(), multiple=True)
     except ValueError as error:
-        raise UnreadableFileError("This is not a readable .ics calendar. Export it again.") from error
+        raise UnreadableFileError(UNREADABLE_MESSAGE) from error
     events = [part for calendar in calendars for part in calendar.walk() if isinstance(part, Event)]
+    if not events:
+        raise UnreadableFileError(UNREADABLE_MESSAGE)
     replaced_occurrences = {
         (event.uid, _to_date(event.decoded("RECURRENCE-ID"))) for event in events if "RECURRENCE-ID" in event
     }
