@@ -14,9 +14,10 @@ from countersign.main import create_app
 from countersign.realtime.events import Event
 from dev.accounts import PASSWORD
 from dev.databases import add_database_suffix, create_database
+from dev.ports import find_free_port
 from dev.settings import DevSettings, get_fixed_code
 from tests.factories import create_organization, create_user
-from tests.servers import MailServer, find_free_port, serve_app
+from tests.servers import MailServer, serve_app
 
 POOL_SIZE = 12
 

@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-import socket
 from contextlib import asynccontextmanager
 
 import uvicorn
@@ -10,14 +9,10 @@ from aiosmtpd.controller import Controller
 from websockets.asyncio.client import connect
 
 from countersign.main import UVICORN_OPTIONS
+from dev.ports import find_free_port
 from dev.smtp_sink import MailHandler
 
 WAIT_TIMEOUT_SECONDS = 120
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 async def wait_until(condition):

@@ -8,8 +8,8 @@ from typer.testing import CliRunner
 from countersign.cli import app as cli_app
 from countersign.users.models import Organization
 from countersign.users.queries import find_user_by_email
+from dev.ports import find_free_port
 from tests.auth.requests import get_profile, log_in, sign_in
-from tests.servers import find_free_port
 
 ADMIN_EMAIL = "helen@example.com"
 ORGANIZATION_OPTIONS = {

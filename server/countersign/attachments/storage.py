@@ -25,8 +25,8 @@ def get_file_path(attachment_directory: Path, file_id: UUID) -> Path:
 
 
 def sync_to_disk(path: Path) -> None:
-    """Flush the file's content and its directory entry."""
-    for target in (path, path.parent):
+    """Flush the file's content and the directory entries of it and its subdirectory, which may be new."""
+    for target in (path, path.parent, path.parent.parent):
         descriptor = os.open(target, os.O_RDONLY)
         try:
             os.fsync(descriptor)

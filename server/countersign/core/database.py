@@ -15,6 +15,8 @@ from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# In requests and tasks, limits one statement and the pause between two statements of a transaction.
+DATABASE_TIMEOUT_SECONDS = 60
 
 # SQLAlchemy wraps the errors of statements, but not all those of connecting.
 DATABASE_ERRORS = (OSError, asyncpg.PostgresError, DBAPIError)
@@ -45,24 +47,42 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(database_url: str, **pool_options: object) -> AsyncEngine:
+def get_connect_arguments(database_url: str, timeout_seconds: int | None) -> dict[str, object]:
+    # asyncpg parses the address itself: SQLAlchemy's dialect rejects libpq options such as sslmode.
+    arguments: dict[str, object] = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
+    if timeout_seconds:
+        # Neither end notices a connection that the network drops silently. Without these timeouts, it
+        # keeps its pool slot here and its row locks in PostgreSQL.
+        arguments["command_timeout"] = timeout_seconds
+        arguments["server_settings"] = {"idle_in_transaction_session_timeout": f"{timeout_seconds}s"}
+    return arguments
+
+
+def create_engine(database_url: str, *, timeout_seconds: int | None, **pool_options: object) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg parses the address itself: SQLAlchemy's dialect rejects libpq options such as sslmode.
-        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=get_connect_arguments(database_url, timeout_seconds),
         # Exception messages reach the log, and parameters hold form values and password hashes.
         hide_parameters=True,
         **pool_options,
     )
 
 
-def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
-    return create_engine(database_url, pool_size=pool_size, max_overflow=0, pool_timeout=POOL_TIMEOUT_SECONDS)
+def create_pooled_engine(
+    database_url: str, *, pool_size: int, timeout_seconds: int = DATABASE_TIMEOUT_SECONDS
+) -> AsyncEngine:
+    return create_engine(
+        database_url,
+        timeout_seconds=timeout_seconds,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+    )
 
 
-def create_unpooled_engine(database_url: str) -> AsyncEngine:
+def create_unpooled_engine(database_url: str, *, timeout_seconds: int | None = None) -> AsyncEngine:
     """For tasks and commands: an asyncpg connection cannot outlive its event loop."""
-    return create_engine(database_url, poolclass=NullPool)
+    return create_engine(database_url, timeout_seconds=timeout_seconds, poolclass=NullPool)
 
 
 def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:
@@ -70,9 +90,12 @@ def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSessi
 
 
 @asynccontextmanager
-async def open_session(database_url: str) -> AsyncIterator[AsyncSession]:
+async def open_session(
+    database_url: str, *, timeout_seconds: int | None = None
+) -> AsyncIterator[AsyncSession]:
     """Open a session outside a request. The caller commits."""
-    async with create_session_factory(create_unpooled_engine(database_url))() as session:
+    engine = create_unpooled_engine(database_url, timeout_seconds=timeout_seconds)
+    async with create_session_factory(engine)() as session:
         yield session
 
 

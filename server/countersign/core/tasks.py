@@ -13,11 +13,13 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.core.database import open_session
+from countersign.core.database import DATABASE_TIMEOUT_SECONDS, open_session
 from countersign.core.errors import ServiceUnavailableError
 from countersign.core.settings import Settings
 
 BROKER_TIMEOUT_SECONDS = 2
+# When the task of a killed worker is delivered again. The default of an hour outlasts every sign-in code.
+VISIBILITY_TIMEOUT_SECONDS = 60
 
 Result = TypeVar("Result")
 
@@ -76,6 +78,7 @@ def configure_celery(settings: Settings) -> None:
             "global_keyprefix": f"{make_url(settings.database_url).database}:",
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
+            "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
         },
         task_ignore_result=True,
         task_acks_late=True,
@@ -94,7 +97,7 @@ def run_with_session(job: Callable[[AsyncSession, Settings], Awaitable[Result]])
     settings = get_worker_settings()
 
     async def run_job() -> Result:
-        async with open_session(settings.database_url) as session:
+        async with open_session(settings.database_url, timeout_seconds=DATABASE_TIMEOUT_SECONDS) as session:
             result = await job(session, settings)
             await session.commit()
             return result

@@ -10,9 +10,10 @@ from countersign.auth.tokens import encode_token
 from countersign.core.database import create_pooled_engine, create_session_factory, create_unpooled_engine
 from countersign.core.middleware import MAX_BODY_SIZE_BYTES
 from countersign.core.pagination import encode_cursor
+from dev.ports import find_free_port
 from tests.auth.requests import get_error, log_in
 from tests.factories import get_auth_headers, get_bearer_headers
-from tests.servers import find_free_port, serve_app
+from tests.servers import serve_app
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 NIL_UUID = "00000000-0000-0000-0000-000000000000"

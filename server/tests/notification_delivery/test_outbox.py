@@ -7,11 +7,11 @@ from countersign.core.clock import get_now
 from countersign.notification_delivery.outbox import CLAIM_DURATION, send_due_mail
 from countersign.notifications.creation import MAIL_DELAY
 from countersign.notifications.queries import mark_read
+from dev.ports import find_free_port
 from tests.flows.factories import create_pending_flow, decide_pending_step
 from tests.leave.api import LeaveApi
 from tests.leave.factories import create_balance, create_leave_type
 from tests.notification_delivery.factories import notify_user
-from tests.servers import find_free_port
 
 
 @pytest.fixture

@@ -6,8 +6,8 @@ from aiosmtplib import SMTPException
 from countersign.administration.people.invitations import send_queued_invitations
 from countersign.auth.hashing import verify_secret
 from countersign.users.models import Language
+from dev.ports import find_free_port
 from tests.factories import create_user
-from tests.servers import find_free_port
 from tests.workspace.browser import get_text
 
 
