@@ -16,10 +16,14 @@ def is_common_password(password: str) -> bool:
     return len(password) <= MAX_ESTIMATED_LENGTH and zxcvbn(password)["guesses"] < MIN_GUESS_COUNT
 
 
-async def check_password_policy(password: str) -> None:
+def has_required_characters(password: str) -> bool:
     has_letter = any(character.isalpha() for character in password)
     has_digit = any(character.isdecimal() for character in password)
-    if len(password) < MIN_PASSWORD_LENGTH or not has_letter or not has_digit:
+    return len(password) >= MIN_PASSWORD_LENGTH and has_letter and has_digit
+
+
+async def check_password_policy(password: str) -> None:
+    if not has_required_characters(password):
         raise WeakPasswordError(
             f"newPassword must have at least {MIN_PASSWORD_LENGTH} characters, a letter and a digit",
             fields={"newPassword": WeakPasswordError.code},

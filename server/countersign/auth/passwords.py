@@ -13,7 +13,7 @@ from countersign.auth.challenges import CodeSender, consume_challenge, start_cha
 from countersign.auth.errors import DeviceNotTrustedError, UnchangedPasswordError, WrongPasswordError
 from countersign.auth.hashing import hash_secret
 from countersign.auth.models import AttemptKind, Challenge, ChallengePurpose
-from countersign.auth.password_policy import check_password_policy
+from countersign.auth.password_policy import check_password_policy, has_required_characters
 from countersign.auth.sessions import end_user_sessions, start_session
 from countersign.auth.sign_in import lock_verified_user
 from countersign.auth.throttling import clear_throttle, count_attempt, verify_with_throttle
@@ -99,7 +99,10 @@ async def finish_password_reset(
 
 
 def generate_temporary_password() -> str:
-    return "-".join(genword(length=4, chars=TEMPORARY_PASSWORD_CHARACTERS, returns=3))
+    while True:
+        password = "-".join(genword(length=4, chars=TEMPORARY_PASSWORD_CHARACTERS, returns=3))
+        if has_required_characters(password):
+            return password
 
 
 async def issue_temporary_password(session: AsyncSession, user: User, *, actor_id: UUID | None) -> str:

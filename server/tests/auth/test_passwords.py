@@ -1,6 +1,11 @@
 import pytest
 
-from countersign.auth.passwords import TEMPORARY_PASSWORD_LIFETIME, issue_temporary_password
+from countersign.auth.password_policy import has_required_characters
+from countersign.auth.passwords import (
+    TEMPORARY_PASSWORD_LIFETIME,
+    generate_temporary_password,
+    issue_temporary_password,
+)
 from countersign.core.clock import get_now
 from dev.accounts import PASSWORD
 from tests.auth.requests import (
@@ -121,3 +126,7 @@ async def test_temporary_password_expires(client, user, temporary_password, time
     response = await log_in(client, user.email, password=temporary_password)
 
     assert get_error(response) == (403, "temporary_password_expired")
+
+
+def test_temporary_passwords_have_the_required_characters():
+    assert all(has_required_characters(generate_temporary_password()) for _ in range(1_000))
