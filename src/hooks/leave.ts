@@ -4,6 +4,7 @@ import { invalidateLeaveRequest } from '@/cache/invalidation';
 import type { DateRange, LeavePeriod, LeaveRequestDetail, LeaveScope } from '@/services/generated';
 import {
   fetchDelegateOffer,
+  fetchLeaveBalances,
   fetchLeaveCalendar,
   fetchLeaveOverview,
   fetchLeaveRequest,
@@ -17,6 +18,14 @@ export function useLeaveOverview() {
   return useQuery({
     queryKey: [...queryKeys.leaveSummaries, 'overview'],
     queryFn: fetchLeaveOverview,
+  });
+}
+
+export function useLeaveBalances(year: number, { enabled }: { enabled: boolean }) {
+  return useQuery({
+    queryKey: queryKeys.leaveBalances(year),
+    queryFn: () => fetchLeaveBalances(year),
+    enabled,
   });
 }
 

@@ -1,5 +1,6 @@
 import { apiClient } from '@/services/client';
 import type {
+  BalanceSummary,
   DateRange,
   DelegateOffer,
   LeaveCalendar,
@@ -23,6 +24,10 @@ export interface LeaveListFilters {
 
 export async function fetchLeaveOverview(): Promise<LeaveOverview> {
   return (await apiClient.get<LeaveOverview>('/leave/overview')).data;
+}
+
+export async function fetchLeaveBalances(year: number): Promise<BalanceSummary[]> {
+  return (await apiClient.get<BalanceSummary[]>('/leave/balances', { params: { year } })).data;
 }
 
 export async function fetchDelegateOffer(): Promise<DelegateOffer> {

@@ -5,7 +5,6 @@ export const delegation = {
   outgoing: 'Your delegates',
   incoming: 'You’re covering for',
   current: 'Active',
-  upcoming: 'Upcoming',
   withLeave: '{{dates}} · during leave',
   picker: { label: 'Delegate', placeholder: 'Choose a colleague', title: 'Choose a delegate' },
   create: {

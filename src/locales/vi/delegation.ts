@@ -7,7 +7,6 @@ export const delegation: typeof english = {
   outgoing: 'Người duyệt thay bạn',
   incoming: 'Bạn duyệt thay cho',
   current: 'Đang áp dụng',
-  upcoming: 'Sắp tới',
   withLeave: '{{dates}} · khi nghỉ phép',
   picker: {
     label: 'Người được ủy quyền',

@@ -7,6 +7,7 @@ import { renderScreen, setOnline } from '@/testing/renderScreen';
 import { ApplyLeaveScreen } from './ApplyLeaveScreen';
 import {
   createAbsence,
+  createBalance,
   createCalendar,
   createLeaveDetail,
   createOverview,
@@ -122,6 +123,16 @@ it('opens the submitted request without asking to discard it', async () => {
   await submitForm();
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('LeaveDetail'));
+});
+
+it('shows the balances of the year in which the leave starts', async () => {
+  await renderForm({ 'GET /leave/balances': [createBalance({ year: 2019, available: '2' })] });
+  for (let stepCount = 0; stepCount < 3; stepCount += 1)
+    await pressControl('button', 'Previous month');
+
+  fireEvent.press(screen.getByLabelText('Monday 2 December 2019'));
+
+  expect(await screen.findByRole('radio', { name: 'Annual leave · 2' })).toBeOnTheScreen();
 });
 
 it('submits a half day', async () => {

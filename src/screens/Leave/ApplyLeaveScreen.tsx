@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '@/components/composites/ChipGroup';
 import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { FormLayout } from '@/components/layouts/FormLayout';
 import { Skeleton, SkeletonGroup } from '@/components/primitives/Skeleton';
-import { useFormatters } from '@/formatting/formatters';
 import { useLeaveOverview } from '@/hooks/leave';
 
 import { ApplyFooter } from './components/ApplyFooter';
 import { DatesCard } from './components/DatesCard';
 import { DelegateCard } from './components/DelegateCard';
 import { DiscardGuard } from './components/DiscardGuard';
+import { LeaveTypeChips } from './components/LeaveTypeChips';
 import { OptionsCard } from './components/OptionsCard';
 import { useLeaveForm } from './hooks/useLeaveForm';
 import { useLeaveSubmission } from './hooks/useLeaveSubmission';
@@ -25,7 +24,6 @@ const FORM_SKELETON = (
 
 export function ApplyLeaveScreen() {
   const { t } = useTranslation('leave');
-  const { formatNumber } = useFormatters();
   const query = useLeaveOverview();
   const balances = query.data?.balances ?? [];
   const form = useLeaveForm(balances);
@@ -43,22 +41,13 @@ export function ApplyLeaveScreen() {
     );
   }
 
-  const typeOptions = balances.map(({ leaveTypeId, leaveTypeName, available }) => ({
-    value: leaveTypeId,
-    label: `${leaveTypeName} · ${formatNumber(available)}`,
-  }));
   return (
     <FormLayout
       title={t('apply.title')}
       query={query}
       footer={<ApplyFooter form={form} submission={submission} />}
     >
-      <ChipGroup
-        label={t('apply.type')}
-        options={typeOptions}
-        value={form.balance.leaveTypeId}
-        onChange={(leaveTypeId) => form.update({ leaveTypeId })}
-      />
+      <LeaveTypeChips balances={balances} selected={form.balance} form={form} />
       <DatesCard form={form} />
       <OptionsCard form={form} />
       {form.canDelegate && <DelegateCard form={form} />}

@@ -5,7 +5,6 @@ import { Card } from '@/components/primitives/Card';
 import { StatusPill } from '@/components/primitives/StatusPill';
 import { Typography } from '@/components/primitives/Typography';
 import type { Tone } from '@/theme/colors';
-import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
 interface SummaryRowProps {
   leading: ReactNode;
@@ -25,7 +24,6 @@ export function SummaryRow({
   trailing,
   onPress,
 }: SummaryRowProps) {
-  const isCompact = useIsCompactLayout();
   const label = [title, subtitle, status?.label].filter(Boolean).join(', ');
   return (
     <Card
@@ -33,10 +31,8 @@ export function SummaryRow({
       className="flex-row items-center gap-3"
     >
       {leading}
-      <View
-        className={`flex-1 ${isCompact ? 'items-start gap-1.5' : 'flex-row items-center gap-2'}`}
-      >
-        <View className={`gap-0.5 ${isCompact ? 'w-full' : 'flex-1'}`}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+        <View className="shrink grow gap-0.5">
           <Typography variant="label">{title}</Typography>
           <Typography variant="detail" color="textMuted">
             {subtitle}

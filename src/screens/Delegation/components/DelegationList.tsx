@@ -28,11 +28,7 @@ export function DelegationList({ direction, delegations }: DelegationListProps) 
         leading={<Avatar name={name} />}
         title={name}
         subtitle={isOutgoing && delegation.leaveRequestId ? t('withLeave', { dates }) : dates}
-        status={
-          delegation.isCurrent
-            ? { label: t('current'), tone: 'success' }
-            : { label: t('upcoming'), tone: 'info' }
-        }
+        status={delegation.isCurrent ? { label: t('current'), tone: 'success' } : undefined}
         trailing={isOutgoing && <EndDelegationButton delegation={delegation} />}
       />
     );
