@@ -29,6 +29,8 @@ module.exports = {
   // Absolute paths, because the dev entry loads this file from its own directory.
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}'), path.join(__dirname, 'dev/**/*.tsx')],
   presets: [require('nativewind/preset')],
+  // Phones get no CSS reset, and this one would override the placeholder color in the preview.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

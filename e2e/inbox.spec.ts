@@ -50,7 +50,7 @@ test('the next item opens after a decision, and the Inbox after the last', async
   await getRow(page, 'Ferry to Oban').click();
 
   await approveOpenRequest(page);
-  await expect(page.getByRole('heading', { name: 'Ferry to Mull' })).toBeVisible();
+  await expect(page.getByText('Ferry to Mull').filter({ visible: true })).toBeVisible();
   await approveOpenRequest(page);
 
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();

@@ -40,15 +40,15 @@ test('dashboard', async ({ page }) => {
 });
 
 test('dashboard without data', async ({ page }) => {
-  const restoreRoute = await hangRoute(page, 'GET /dashboard');
-  await signIn(page, 'admin');
-  await captureLoading(page, 'dashboard-loading');
-  await restoreRoute();
   const restoreFailingRoute = await failRoute(page, 'GET /dashboard');
-  await page.reload();
+  await signIn(page, 'admin');
   await captureWithText(page, 'This didn’t load', 'dashboard-error');
   await restoreFailingRoute();
-  await pressButton(page, 'Retry');
+  const restoreHangingRoute = await hangRoute(page, 'GET /dashboard');
+  await page.reload();
+  await captureLoading(page, 'dashboard-loading');
+  await restoreHangingRoute();
+  await page.reload();
   await captureWithText(page, 'Nothing in progress', 'dashboard-empty');
 });
 

@@ -40,7 +40,7 @@ export function SearchInput({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="px-3"
+        className="pl-3 pr-0"
       />
       {value !== '' && (
         <IconButton

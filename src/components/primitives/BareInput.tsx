@@ -12,10 +12,11 @@ export function BareInput({ className = '', ...inputProps }: BareInputProps) {
   const colors = useThemeColors();
   return (
     <TextInput
+      placeholderTextColor={colors.textMuted}
       selectionColor={colors.primary}
       maxFontSizeMultiplier={2}
       // No line height: on iOS it moves the text of a single-line input off center.
-      className={`min-w-0 flex-1 self-stretch py-3 font-regular text-[15px] text-text placeholder:text-text-muted web:outline-none ${className}`}
+      className={`min-w-0 flex-1 self-stretch py-3 font-regular text-[15px] text-text web:outline-none ${className}`}
       {...inputProps}
     />
   );

@@ -32,7 +32,7 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className="max-w-full justify-center"
+      className="max-w-full justify-center py-[3px]"
     >
       <View
         className={`flex-row items-center justify-center gap-1 rounded-full px-3.5 py-2.5 ${isSelected ? 'bg-selected' : unselectedClass}`}
