@@ -98,7 +98,7 @@ test('a token that expires with a form open keeps the input', async ({ page }) =
   await submitCredentials(page, getCredentials('employee'));
   await page.getByRole('tab', { name: 'My flows' }).click();
   await page.getByRole('radio', { name: 'Draft' }).click();
-  await page.getByRole('button', { name: PRIVATE_TEXT }).click();
+  await page.getByRole('button', { name: `Expense claim, ${PRIVATE_TEXT}` }).click();
 
   await expect(page.getByRole('textbox', { name: 'Purpose' })).toHaveValue(PRIVATE_TEXT);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { pressControl } from '@/screens/shared/testing/interactions';
@@ -54,7 +54,7 @@ it('fills the code from the clipboard', async () => {
   jest.mocked(getStringAsync).mockResolvedValue(' 048 291');
   await renderCode();
 
-  await pressControl('button', 'Paste code');
+  await userEvent.press(screen.getByRole('button', { name: 'Paste code' }));
 
   expect(await screen.findByDisplayValue('048291')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ it('says so when the clipboard holds no code', async () => {
   jest.mocked(getStringAsync).mockResolvedValue('Lunch at 12');
   await renderCode();
 
-  await pressControl('button', 'Paste code');
+  await userEvent.press(screen.getByRole('button', { name: 'Paste code' }));
 
   expect(await screen.findByText('Copy the code from the email first.')).toBeOnTheScreen();
 });
