@@ -3,8 +3,8 @@ import asyncio
 from countersign.auth.errors import CommonPasswordError, WeakPasswordError
 
 MIN_PASSWORD_LENGTH = 10
-# Refuses the passwords at the top of leak lists, and a common word followed by "123".
-MIN_GUESS_COUNT = 20_000
+# Refuses each of zxcvbn's 30,000 leaked passwords, and a common word followed by "123".
+MIN_GUESS_COUNT = 31_000
 # zxcvbn's running time grows steeply with length, and common passwords are short.
 MAX_ESTIMATED_LENGTH = 20
 

@@ -1,6 +1,7 @@
 import pytest
+from zxcvbn.frequency_lists import FREQUENCY_LISTS
 
-from countersign.auth.password_policy import has_required_characters
+from countersign.auth.password_policy import has_required_characters, is_common_password
 from countersign.auth.passwords import (
     TEMPORARY_PASSWORD_LIFETIME,
     generate_temporary_password,
@@ -130,3 +131,9 @@ async def test_temporary_password_expires(client, user, temporary_password, time
 
 def test_temporary_passwords_have_the_required_characters():
     assert all(has_required_characters(generate_temporary_password()) for _ in range(1_000))
+
+
+def test_every_listed_password_breaks_a_rule():
+    passwords = filter(has_required_characters, FREQUENCY_LISTS["passwords"])
+
+    assert not [password for password in passwords if not is_common_password(password)]
