@@ -6,12 +6,13 @@ import traceback
 
 import structlog
 from asyncpg import PostgresError
+from fastapi.exceptions import ResponseValidationError
 from pydantic import ValidationError
 from sqlalchemy.exc import StatementError
 from structlog.typing import ExcInfo, Processor
 
 # The messages of these exceptions quote the rejected value, which may be a form value or a password.
-VALUE_QUOTING_ERRORS = (PostgresError, StatementError, ValidationError)
+VALUE_QUOTING_ERRORS = (PostgresError, ResponseValidationError, StatementError, ValidationError)
 
 
 def format_exception(exc_info: ExcInfo) -> str:

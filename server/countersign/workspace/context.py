@@ -153,6 +153,9 @@ async def get_signed_in_context(
         raise RedirectRequiredError("/admin/sign-in") from error
     if device.user.role is not Role.ADMIN:
         raise RedirectRequiredError("/admin/sign-in")
+    if request.method == "POST":
+        # End the transaction: an upload may take longer to arrive than a transaction may be idle.
+        await session.commit()
     async with open_verified_form(request, max_byte_count=MAX_FILE_BYTES + MAX_BODY_SIZE_BYTES) as form:
         yield AdministratorContext(
             request=request, session=session, form=form, device=device, administrator=device.user

@@ -33,7 +33,10 @@ def render_error_page(status_code: int) -> Response:
 
 def get_referring_path(request: Request) -> str:
     """Return the workspace page that sent `request`. The host of the Referer header is never used."""
-    referer = urlsplit(request.headers.get("referer", ""))
+    try:
+        referer = urlsplit(request.headers.get("referer", ""))
+    except ValueError:
+        return "/admin/"
     return (
         referer._replace(scheme="", netloc="").geturl() if referer.path.startswith("/admin/") else "/admin/"
     )

@@ -4,10 +4,11 @@ from io import StringIO
 
 import pytest
 import structlog
+from fastapi.exceptions import ResponseValidationError
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
-from countersign.core.logging import configure_logging
+from countersign.core.logging import configure_logging, format_exception
 from dev.accounts import PASSWORD
 from dev.settings import FIXED_CODE
 from tests.auth.requests import get_error, log_in, sign_in
@@ -67,3 +68,9 @@ async def test_database_error_is_logged_without_the_rejected_value(session, read
 
     assert "(message withheld)" in read_log()
     assert rejected_value not in read_log()
+
+
+def test_invalid_response_is_logged_without_its_values():
+    error = ResponseValidationError([{"type": "int_parsing", "loc": ("response",), "input": "Sick note"}])
+
+    assert "Sick note" not in format_exception((type(error), error, None))
