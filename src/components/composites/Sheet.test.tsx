@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -6,6 +7,8 @@ import '@/locales/i18n';
 
 import { MenuSheet } from './MenuSheet';
 import { Sheet } from './Sheet';
+
+beforeAll(() => Ionicons.loadFont());
 
 function TwoSheets({ openTitle }: { openTitle: string }) {
   return ['First', 'Second'].map((title) => (
