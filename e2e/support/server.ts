@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance } from 'axios';
+import { create, type AxiosInstance } from 'axios';
 import { execFileSync } from 'node:child_process';
 
 import { getCredentials, SIGN_IN_CODE, type AccountKey } from './accounts';
@@ -10,7 +10,7 @@ export interface Mail {
   text: string;
 }
 
-const anonymousApi = axios.create({ baseURL: API_URL, proxy: false });
+const anonymousApi = create({ baseURL: API_URL, proxy: false });
 
 export async function resetServer({ isSeeded }: { isSeeded: boolean }): Promise<void> {
   await anonymousApi.post('/e2e/reset', { isSeeded });
