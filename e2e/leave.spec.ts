@@ -57,7 +57,7 @@ test('Acceptance check 9: Manager approves leave', async ({ page, openDevice }) 
   const api = await signInToApi('employee');
   const request = await submitLeave(api);
   const before = await getAnnualBalance(api);
-  await api.post('/notifications/read', {});
+  await api.post('/notifications/read', { ids: null });
   await signIn(page, 'employee');
   await page.goto('/notifications');
   const managerPage = await openDevice();
