@@ -16,7 +16,7 @@ import { expect, test } from '../support/test';
 test('Leave home', async ({ page }) => {
   await signIn(page, 'employee');
   await openTab(page, 'Leave');
-  await expect(getRow(page, 'Sick leave')).toBeVisible();
+  await expect(getRow(page, 'Annual leave').first()).toBeVisible();
   await captureScreen(page, 'leave-home');
 });
 
@@ -82,9 +82,14 @@ test('Leave detail for the manager', async ({ page }) => {
 });
 
 test('Leave detail for the employee', async ({ page }) => {
+  const request = await submitLeave(await signInToApi('employee'), { reason: 'Moving flat' });
+  await decideLeave('manager', request, {
+    action: 'decline',
+    comment: 'We present to Harlow that week. Any other week works.',
+  });
   await signIn(page, 'employee');
   await openTab(page, 'Leave');
-  await getRow(page, 'Declined').click();
+  await getRow(page, 'Declined').first().click();
   await expect(page.getByRole('heading', { name: 'Activity' })).toBeVisible();
   await captureScreen(page, 'leave-detail-declined');
 

@@ -1,7 +1,7 @@
 export const delegation = {
   title: 'Delegation',
   introduction:
-    'A delegate decides your requests while you’re away. Whatever is still undecided comes back to you afterwards.',
+    'A delegate approves or declines in your place while you’re away. Anything undecided comes back to you afterwards.',
   outgoing: 'Your delegates',
   incoming: 'You’re covering for',
   current: 'Active',
@@ -18,7 +18,7 @@ export const delegation = {
   end: {
     open: 'End delegation to {{name}}, {{dates}}',
     title: 'End this delegation?',
-    description: 'Your requests will come to you instead of {{name}}.',
+    description: 'Requests will come to you instead of {{name}}.',
     confirm: 'End delegation',
     keep: 'Keep it',
     done: 'Delegation ended',
