@@ -6,7 +6,7 @@ from countersign.auth.dependencies import CurrentDevice, CurrentUser
 from countersign.auth.schemas import Colleague, OrganizationSummary, Profile, ProfileUpdate
 from countersign.core.database import SessionDependency
 from countersign.core.pagination import TEXT_CURSOR, Page, PageDependency, build_page, decode_cursor
-from countersign.core.search import SearchTextQuery
+from countersign.core.search import SearchTextQuery, use_custom_plans
 from countersign.users.models import User
 from countersign.users.queries import HAS_ACTIVE_REPORTS, matches_name_or_email
 from countersign.users.schemas import UserSummary
@@ -64,6 +64,7 @@ async def list_colleagues(
         .limit(page.row_limit)
     )
     if search_text:
+        await use_custom_plans(session)
         statement = statement.where(matches_name_or_email(search_text))
     if page.cursor:
         statement = statement.where(tuple_(User.name, User.id) > decode_cursor(page.cursor, TEXT_CURSOR))

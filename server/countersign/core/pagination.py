@@ -10,6 +10,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import DateTime, Uuid, bindparam, tuple_
 
 from countersign.core.errors import InvalidRequestError
 from countersign.core.schemas import ApiModel, StorableText
@@ -26,6 +27,10 @@ CursorTime = Annotated[
 ]
 TIME_CURSOR: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[CursorTime, UUID])
 TEXT_CURSOR: TypeAdapter[tuple[str, UUID]] = TypeAdapter(tuple[StorableText, UUID])
+# The decoded TIME_CURSOR, for a statement that is built once.
+TIME_CURSOR_PARAMETERS = tuple_(
+    bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
+)
 
 
 class Page(ApiModel, Generic[Item]):

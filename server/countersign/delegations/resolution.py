@@ -1,14 +1,27 @@
 """Resolves who decides a request today. A request keeps its assignee; delegation applies at read time."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, join, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Integer,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    join,
+    literal,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from countersign.core.clock import get_today
+from countersign.core.dates import MAX_RANGE_DAY_COUNT
 from countersign.delegations.models import Delegation
 from countersign.users.models import Organization, User
 from countersign.users.schemas import UserSummary
@@ -17,6 +30,7 @@ Delegator = aliased(User)
 Delegate = aliased(User)
 Manager = aliased(User)
 Fallback = aliased(User)
+TODAY = bindparam("today", type_=Date)
 
 ACTIVE_USER_DELEGATIONS = (
     join(Delegation, Delegator, and_(Delegator.id == Delegation.delegator_id, Delegator.is_active))
@@ -34,8 +48,9 @@ SELECT_SUBSTITUTES = (
         and_(
             Delegation.organization_id == Organization.id,
             Delegation.ended_at.is_(None),
-            Delegation.start_date <= bindparam("today"),
-            Delegation.end_date >= bindparam("today"),
+            Delegation.start_date <= TODAY,
+            # The upper bound always holds. Without it, the planner expects many rows and reads all users.
+            Delegation.end_date.between(TODAY, TODAY + literal(MAX_RANGE_DAY_COUNT, Integer)),
         ),
     )
     .where(Organization.id == bindparam("organization_id"))
@@ -54,19 +69,29 @@ class ApproverScope:
     def has_assignee(self, user_id: UUID | None) -> bool:
         return user_id in self.assignee_ids or any(pair[0] == user_id for pair in self.included_pairs)
 
-    def build_condition(
-        self,
-        *,
-        assignee_column: SQLColumnExpression[UUID | None],
-        initiator_column: SQLColumnExpression[UUID],
-    ) -> ColumnElement[bool]:
-        pair = tuple_(assignee_column, initiator_column)
-        condition: ColumnElement[bool] = assignee_column.in_(self.assignee_ids)
-        if self.excluded_pairs:
-            condition &= pair.not_in(self.excluded_pairs)
-        if self.included_pairs:
-            condition |= pair.in_(self.included_pairs)
-        return condition
+    def get_parameters(self) -> dict[str, object]:
+        """Return the bind parameters of build_scope_condition. The lists of pairs are usually empty."""
+        pair_lists = {"excluded_pairs": self.excluded_pairs, "included_pairs": self.included_pairs}
+        return {"assignee_ids": self.assignee_ids} | {
+            name: pairs for name, pairs in pair_lists.items() if pairs
+        }
+
+
+def build_scope_condition(
+    parameter_names: Collection[str],
+    *,
+    assignee_column: SQLColumnExpression[UUID | None],
+    initiator_column: SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
+    """Match the requests of an ApproverScope whose parameters have these names."""
+    pair = tuple_(assignee_column, initiator_column)
+    # IN rather than ANY: with one id, PostgreSQL then reads the index in the list's order.
+    condition: ColumnElement[bool] = assignee_column.in_(bindparam("assignee_ids", type_=Uuid))
+    if "excluded_pairs" in parameter_names:
+        condition &= pair.not_in(bindparam("excluded_pairs"))
+    if "included_pairs" in parameter_names:
+        condition |= pair.in_(bindparam("included_pairs"))
+    return condition
 
 
 @dataclass(frozen=True)
@@ -103,10 +128,21 @@ class ApproverResolver:
     def get_user(self, user_id: UUID) -> UserSummary:
         return UserSummary(id=user_id, name=self.user_names[user_id])
 
+    def find_possible_assignee_ids(self, user_id: UUID) -> set[UUID]:
+        """Return user_id, and each absent user from whom some chain of substitutes leads to user_id."""
+        assignee_ids = {user_id}
+        while new_ids := {
+            absent_id
+            for absent_id, substitute_ids in self.substitute_ids.items()
+            if absent_id not in assignee_ids and not assignee_ids.isdisjoint(substitute_ids)
+        }:
+            assignee_ids |= new_ids
+        return assignee_ids
+
     def get_scope(self, user_id: UUID) -> ApproverScope:
         """Return the inverse of get_approver_id: every request for which it returns user_id."""
         scope = ApproverScope(assignee_ids=[], excluded_pairs=[], included_pairs=[])
-        for assignee_id in {user_id, *self.substitute_ids}:
+        for assignee_id in self.find_possible_assignee_ids(user_id):
             chain = self.get_chain(assignee_id=assignee_id)
             is_usual_approver = chain[-1] == user_id
             if is_usual_approver:
@@ -121,17 +157,6 @@ class ApproverResolver:
                 if is_approver and not is_usual_approver:
                     scope.included_pairs.append((assignee_id, initiator_id))
         return scope
-
-    def build_approver_condition(
-        self,
-        user_id: UUID,
-        *,
-        assignee_column: SQLColumnExpression[UUID | None],
-        initiator_column: SQLColumnExpression[UUID],
-    ) -> ColumnElement[bool]:
-        return self.get_scope(user_id).build_condition(
-            assignee_column=assignee_column, initiator_column=initiator_column
-        )
 
 
 async def load_approver_resolver(session: AsyncSession, organization: Organization) -> ApproverResolver:

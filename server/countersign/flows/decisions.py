@@ -35,13 +35,13 @@ OUTCOME_NOTIFICATION_KINDS = {
 async def decide_step(
     session: AsyncSession,
     user: User,
+    resolver: ApproverResolver,
     *,
     flow_id: UUID,
     step_id: UUID,
     action: StepAction,
     comment: str | None = None,
 ) -> Flow:
-    resolver = await load_approver_resolver(session, user.organization)
     flow = await lock_visible_flow(session, user, flow_id)
     step = get_actionable_step(flow, step_id, user, resolver)
     if action is StepAction.DECLINE and not comment:

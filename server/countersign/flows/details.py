@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from countersign.attachments.models import OwnerType
 from countersign.attachments.queries import list_linked_attachments
 from countersign.attachments.schemas import AttachmentSummary
+from countersign.delegations.resolution import ApproverResolver
 from countersign.flows.models import FINISHED_STATUSES, Flow, FlowStatus, StepStatus
 from countersign.flows.permissions import (
     IS_IN_ORGANIZATION,
@@ -22,9 +23,13 @@ SELECT_SOURCE = select(Flow.id, Flow.number, IS_PARTICIPANT).where(
 )
 
 
-async def load_flow_detail(session: AsyncSession, user: User, flow: Flow) -> FlowDetail:
+async def load_flow_detail(
+    session: AsyncSession, user: User, flow: Flow, resolver: ApproverResolver | None = None
+) -> FlowDetail:
     """Describe a flow that get_visible_flow or a use case returned, and what the user may do with it."""
-    describer = await load_step_describer(session, user, flow.steps, initiator_id=flow.initiator_id)
+    describer = await load_step_describer(
+        session, user, flow.steps, initiator_id=flow.initiator_id, resolver=resolver
+    )
     steps = [describer.build_timeline_step(step) for step in flow.steps]
     current_step = get_current_step(steps)
     is_own = flow.initiator_id == user.id

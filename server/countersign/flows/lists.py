@@ -8,15 +8,21 @@ from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, DateTime, Select, Text, Uuid, any_, bindparam, func, select, true, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Select, Text, Uuid, any_, bindparam, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.core.pagination import TIME_CURSOR, Page, PageParameters, build_page, decode_cursor
-from countersign.delegations.resolution import load_approver_resolver
+from countersign.core.pagination import (
+    TIME_CURSOR,
+    TIME_CURSOR_PARAMETERS,
+    Page,
+    PageParameters,
+    build_page,
+    decode_cursor,
+)
+from countersign.core.search import matches_search_column, use_custom_plans
 from countersign.flows.models import Flow, FlowHistoryEntry, FlowStatus
 from countersign.flows.schemas import FlowSummary
-from countersign.flows.search import build_search_condition, use_custom_plans
 from countersign.flows.summaries import load_flow_summaries
 from countersign.users.models import User
 
@@ -39,8 +45,8 @@ class FlowFilters:
     search_text: str = ""
 
 
+TRIGRAM_LENGTH = 3
 STATUSES = bindparam("statuses", type_=ARRAY(Text))
-CURSOR = tuple_(bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid))
 
 # The user, flow id, sort time and form id columns of each scope's index.
 SCOPE_COLUMNS = {
@@ -77,8 +83,8 @@ def select_matching_ids(scope: FlowScope, parameter_names: frozenset[str]) -> Se
         "form_id": form_id == bindparam("form_id"),
         "start_time": sort_time >= bindparam("start_time"),
         "end_time": sort_time <= bindparam("end_time"),
-        "search_text": build_search_condition(bindparam("search_text", type_=Text)),
-        "cursor_id": tuple_(sort_time, flow_id) < CURSOR,
+        "search_text": matches_search_column(Flow.search_text, bindparam("search_text", type_=Text)),
+        "cursor_id": tuple_(sort_time, flow_id) < TIME_CURSOR_PARAMETERS,
     }
     statement = select(flow_id.label("id"), sort_time.label("sort_time"))
     if scope is FlowScope.HISTORY and "search_text" in parameter_names:
@@ -88,16 +94,23 @@ def select_matching_ids(scope: FlowScope, parameter_names: frozenset[str]) -> Se
     return statement.where(*(conditions[name] for name in conditions if name in parameter_names))
 
 
+def build_status_condition(scope: FlowScope) -> ColumnElement[bool]:
+    status = FlowHistoryEntry.status if scope is FlowScope.HISTORY else Flow.status
+    return status == any_(STATUSES)
+
+
 def limit_to_newest(statement: Select[UUID, datetime]) -> Select[UUID, datetime]:
     flow_id, sort_time = statement.selected_columns
     return statement.order_by(sort_time.desc(), flow_id.desc()).limit(bindparam("row_limit"))
 
 
 @cache
-def build_page_statement(scope: FlowScope, parameter_names: frozenset[str]) -> Select[UUID, datetime]:
+def build_page_statement(
+    scope: FlowScope, parameter_names: frozenset[str], *, uses_search_index: bool
+) -> Select[UUID, datetime]:
     matching_ids = select_matching_ids(scope, parameter_names)
-    if scope is FlowScope.HISTORY:
-        return limit_to_newest(matching_ids.where(FlowHistoryEntry.status == any_(STATUSES)))
+    if scope is FlowScope.HISTORY or uses_search_index:
+        return limit_to_newest(matching_ids.where(build_status_condition(scope)))
     # The index is sorted only within one status, so this reads a page per status and merges them.
     statuses = func.unnest(STATUSES).table_valued("status").render_derived()
     status_page = limit_to_newest(matching_ids.where(Flow.status == statuses.c.status)).lateral()
@@ -108,8 +121,7 @@ def build_page_statement(scope: FlowScope, parameter_names: frozenset[str]) -> S
 
 @cache
 def build_count_statement(scope: FlowScope, parameter_names: frozenset[str]) -> Select[int]:
-    status = FlowHistoryEntry.status if scope is FlowScope.HISTORY else Flow.status
-    matching_ids = select_matching_ids(scope, parameter_names).where(status == any_(STATUSES))
+    matching_ids = select_matching_ids(scope, parameter_names).where(build_status_condition(scope))
     return select(func.count()).select_from(matching_ids.subquery())
 
 
@@ -127,7 +139,11 @@ async def list_flow_ids(
         parameters["cursor_time"], parameters["cursor_id"] = decode_cursor(page.cursor, TIME_CURSOR)
     if "search_text" in parameters:
         await use_custom_plans(session)
-    rows = await session.execute(build_page_statement(filters.scope, frozenset(parameters)), parameters)
+    uses_search_index = len(filters.search_text.strip()) >= TRIGRAM_LENGTH
+    statement = build_page_statement(
+        filters.scope, frozenset(parameters), uses_search_index=uses_search_index
+    )
+    rows = await session.execute(statement, parameters)
     return build_page(
         rows.all(), page, build_item=lambda row: row.id, get_sort_key=lambda row: (row.sort_time, row.id)
     )
@@ -137,6 +153,5 @@ async def load_flow_page(
     session: AsyncSession, user: User, filters: FlowFilters, page: PageParameters
 ) -> Page[FlowSummary]:
     id_page = await list_flow_ids(session, user, filters, page)
-    resolver = await load_approver_resolver(session, user.organization)
-    summaries = await load_flow_summaries(session, user, resolver, id_page.items)
+    summaries = await load_flow_summaries(session, user, id_page.items)
     return Page(items=summaries, next_cursor=id_page.next_cursor)

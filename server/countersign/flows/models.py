@@ -4,7 +4,6 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
-    Computed,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
@@ -18,6 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.clock import get_now
 from countersign.core.database import Base
+from countersign.core.search import create_search_column
 from countersign.forms.fields import FormValues
 from countersign.forms.models import Form, FormVersion
 
@@ -119,14 +119,9 @@ class Flow(Base):
     # Copies of user data that let one index serve a list. See denormalization.py.
     initiator_manager_id: Mapped[UUID | None]
     participant_names: Mapped[str] = mapped_column(server_default="", deferred=True, deferred_raiseload=True)
-    search_text: Mapped[str] = mapped_column(
-        Computed(
-            "normalize_search_text(coalesce('#' || number::text, '') || ' ' || coalesce(title, '') "
-            "|| ' ' || form_name || ' ' || participant_names)",
-            persisted=True,
-        ),
-        deferred=True,
-        deferred_raiseload=True,
+    search_text: Mapped[str] = create_search_column(
+        "coalesce('#' || number::text, '') || ' ' || coalesce(title, '') "
+        "|| ' ' || form_name || ' ' || participant_names"
     )
 
     # The users of its FlowHistoryEntry rows, so that the search index can narrow a match to one History.

@@ -39,9 +39,15 @@ class ReassignmentOrder:
 
 
 async def reassign_as_approver(
-    session: AsyncSession, user: User, *, flow_id: UUID, step_id: UUID, approver_id: UUID, comment: str
+    session: AsyncSession,
+    user: User,
+    resolver: ApproverResolver,
+    *,
+    flow_id: UUID,
+    step_id: UUID,
+    approver_id: UUID,
+    comment: str,
 ) -> Flow:
-    resolver = await load_approver_resolver(session, user.organization)
     await lock_active_colleague(session, user, approver_id)
     flow = await lock_visible_flow(session, user, flow_id)
     step = get_actionable_step(flow, step_id, user, resolver)

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.core.clock import get_now
 from countersign.core.errors import AlreadyDecidedError
-from countersign.delegations.resolution import load_approver_resolver
+from countersign.delegations.resolution import ApproverResolver
 from countersign.flows.errors import NotSubmittedError, ReminderLimitError
 from countersign.flows.events import notify_user, record_flow_action
 from countersign.flows.models import Flow, FlowStatus
@@ -13,9 +13,8 @@ from countersign.notifications.models import NotificationKind
 from countersign.users.models import User
 
 
-async def send_reminder(session: AsyncSession, user: User, flow_id: UUID) -> Flow:
+async def send_reminder(session: AsyncSession, user: User, flow_id: UUID, resolver: ApproverResolver) -> Flow:
     """Notify the current approver, at most once per flow and day in the organization's time zone."""
-    resolver = await load_approver_resolver(session, user.organization)
     flow = await lock_own_flow(session, user, flow_id)
     if flow.status is FlowStatus.DRAFT:
         raise NotSubmittedError

@@ -10,6 +10,7 @@ from countersign.core.database import SessionDependency
 from countersign.core.dates import CalendarDate
 from countersign.core.pagination import Page, PageDependency
 from countersign.core.search import SearchTextQuery
+from countersign.delegations.dependencies import ResolverDependency
 from countersign.flows.decisions import cancel_own_flow, decide_step
 from countersign.flows.details import load_flow_detail
 from countersign.flows.drafts import copy_to_draft, discard_draft, save_draft
@@ -97,10 +98,12 @@ async def delete_flow_draft(session: SessionDependency, user: CurrentUser, flow_
 
 
 @router.post("/{flow_id}/submit")
-async def submit_flow(session: SessionDependency, user: CurrentUser, flow_id: UUID) -> FlowDetail:
-    flow = await submit_draft(session, user, flow_id)
+async def submit_flow(
+    session: SessionDependency, user: CurrentUser, resolver: ResolverDependency, flow_id: UUID
+) -> FlowDetail:
+    flow = await submit_draft(session, user, flow_id, resolver)
     await session.commit()
-    return await load_flow_detail(session, user, flow)
+    return await load_flow_detail(session, user, flow, resolver)
 
 
 @router.post("/{flow_id}/cancel")
@@ -111,10 +114,12 @@ async def cancel_flow(session: SessionDependency, user: CurrentUser, flow_id: UU
 
 
 @router.post("/{flow_id}/remind")
-async def remind_approver(session: SessionDependency, user: CurrentUser, flow_id: UUID) -> FlowDetail:
-    flow = await send_reminder(session, user, flow_id)
+async def remind_approver(
+    session: SessionDependency, user: CurrentUser, resolver: ResolverDependency, flow_id: UUID
+) -> FlowDetail:
+    flow = await send_reminder(session, user, flow_id, resolver)
     await session.commit()
-    return await load_flow_detail(session, user, flow)
+    return await load_flow_detail(session, user, flow, resolver)
 
 
 @router.post("/{flow_id}/copy")
@@ -128,21 +133,37 @@ async def copy_flow(
 
 @router.post("/{flow_id}/steps/{step_id}/act")
 async def act_on_step(
-    session: SessionDependency, user: CurrentUser, flow_id: UUID, step_id: UUID, body: StepDecisionRequest
+    session: SessionDependency,
+    user: CurrentUser,
+    resolver: ResolverDependency,
+    flow_id: UUID,
+    step_id: UUID,
+    body: StepDecisionRequest,
 ) -> FlowDetail:
     flow = await decide_step(
-        session, user, flow_id=flow_id, step_id=step_id, action=body.action, comment=body.comment
+        session, user, resolver, flow_id=flow_id, step_id=step_id, action=body.action, comment=body.comment
     )
     await session.commit()
-    return await load_flow_detail(session, user, flow)
+    return await load_flow_detail(session, user, flow, resolver)
 
 
 @router.post("/{flow_id}/steps/{step_id}/reassign")
 async def reassign_step(
-    session: SessionDependency, user: CurrentUser, flow_id: UUID, step_id: UUID, body: ReassignStepRequest
+    session: SessionDependency,
+    user: CurrentUser,
+    resolver: ResolverDependency,
+    flow_id: UUID,
+    step_id: UUID,
+    body: ReassignStepRequest,
 ) -> FlowDetail:
     flow = await reassign_as_approver(
-        session, user, flow_id=flow_id, step_id=step_id, approver_id=body.approver_id, comment=body.comment
+        session,
+        user,
+        resolver,
+        flow_id=flow_id,
+        step_id=step_id,
+        approver_id=body.approver_id,
+        comment=body.comment,
     )
     await session.commit()
-    return await load_flow_detail(session, user, flow)
+    return await load_flow_detail(session, user, flow, resolver)

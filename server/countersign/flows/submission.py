@@ -4,7 +4,7 @@ from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.delegations.resolution import load_approver_resolver
+from countersign.delegations.resolution import ApproverResolver
 from countersign.flows.attachments import get_attachment_errors, list_flow_uploads
 from countersign.flows.denormalization import refresh_participant_names
 from countersign.flows.drafts import set_values
@@ -37,7 +37,7 @@ ALLOCATE_NUMBER = (
 )
 
 
-async def submit_draft(session: AsyncSession, user: User, flow_id: UUID) -> Flow:
+async def submit_draft(session: AsyncSession, user: User, flow_id: UUID, resolver: ApproverResolver) -> Flow:
     """Submit the user's draft. A repeated request returns the flow unchanged."""
     flow = await lock_own_flow(session, user, flow_id)
     if flow.status is not FlowStatus.DRAFT:
@@ -45,7 +45,6 @@ async def submit_draft(session: AsyncSession, user: User, flow_id: UUID) -> Flow
     await validate_draft(session, flow)
 
     chain = flow.version.chain
-    resolver = await load_approver_resolver(session, user.organization)
     candidates = await load_candidates(session, user, list_named_approver_ids(chain), lock=True)
     flow.steps = build_steps(chain, flow.values, candidates, initiator_id=user.id)
     set_values(flow, remove_blank_values(flow.values))

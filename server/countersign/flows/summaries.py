@@ -8,7 +8,7 @@ from sqlalchemy import ARRAY, Row, Text, Uuid, and_, any_, bindparam, func, sele
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from countersign.delegations.resolution import ApproverResolver
+from countersign.delegations.resolution import ApproverResolver, load_approver_resolver
 from countersign.flows.models import Flow, FlowStep, StepStatus
 from countersign.flows.permissions import IS_IN_ORGANIZATION, IS_PARTICIPANT, get_viewer_parameters
 from countersign.flows.schemas import CurrentStep, FlowSummary
@@ -56,15 +56,21 @@ SELECT_SUMMARIES = (
 
 
 async def load_flow_summaries(
-    session: AsyncSession, user: User, resolver: ApproverResolver, flow_ids: Sequence[UUID]
+    session: AsyncSession, user: User, flow_ids: Sequence[UUID], resolver: ApproverResolver | None = None
 ) -> list[FlowSummary]:
-    """Return the flows that the user may see, in the order of `flow_ids`, with one statement."""
+    """Return the flows that the user may see, in the order of `flow_ids`.
+
+    Without `resolver`, this loads one if a flow is pending.
+    """
     if not flow_ids:
         return []
-    rows = await session.execute(SELECT_SUMMARIES, get_viewer_parameters(user) | {"flow_ids": flow_ids})
+    parameters = get_viewer_parameters(user) | {"flow_ids": flow_ids}
+    rows = (await session.execute(SELECT_SUMMARIES, parameters)).all()
+    if resolver is None and any(row.assignee_id for row in rows):
+        resolver = await load_approver_resolver(session, user.organization)
     summaries: dict[UUID, FlowSummary] = {}
     for row in rows:
-        summary = build_summary(row, user, resolver)
+        summary = build_summary(row, user, resolver and build_current_step(row, resolver))
         if row.is_participant or summary.can_decide:
             summaries[summary.id] = summary
     return [summaries[flow_id] for flow_id in flow_ids if flow_id in summaries]
@@ -84,8 +90,7 @@ def build_current_step(row: Row[*tuple[Any, ...]], resolver: ApproverResolver) -
     )
 
 
-def build_summary(row: Row[*tuple[Any, ...]], user: User, resolver: ApproverResolver) -> FlowSummary:
-    current_step = build_current_step(row, resolver)
+def build_summary(row: Row[*tuple[Any, ...]], user: User, current_step: CurrentStep | None) -> FlowSummary:
     return FlowSummary(
         id=row.id,
         number=row.number,

@@ -23,7 +23,7 @@ class StepDescriber:
     initiator: UserSummary
     initiator_email: str
     users: Mapping[UUID | None, UserSummary]
-    # None if no step is open, because delegation then changes nothing.
+    # May be None if no step is open, because delegation then changes nothing.
     resolver: ApproverResolver | None
 
     def get_approver(self, step: FlowStep) -> UserSummary | None:
@@ -68,8 +68,14 @@ class StepDescriber:
 
 
 async def load_step_describer(
-    session: AsyncSession, viewer: User, steps: list[FlowStep], *, initiator_id: UUID
+    session: AsyncSession,
+    viewer: User,
+    steps: list[FlowStep],
+    *,
+    initiator_id: UUID,
+    resolver: ApproverResolver | None = None,
 ) -> StepDescriber:
+    """Without `resolver`, this loads one if a step is open."""
     user_ids: set[UUID | None] = {initiator_id}
     for step in steps:
         user_ids |= {step.assignee_id, step.decider_id, step.replaced_approver_id}
@@ -77,10 +83,11 @@ async def load_step_describer(
             user_ids |= {entry.actor_id, entry.from_user_id, entry.to_user_id}
     rows = (await session.execute(SELECT_USERS, {"user_ids": list(user_ids - {None})})).all()
     users = {row.id: UserSummary(id=row.id, name=row.name) for row in rows}
-    has_open_step = any(step.status in OPEN_STEP_STATUSES for step in steps)
+    if resolver is None and any(step.status in OPEN_STEP_STATUSES for step in steps):
+        resolver = await load_approver_resolver(session, viewer.organization)
     return StepDescriber(
         initiator=users[initiator_id],
         initiator_email=next(row.email for row in rows if row.id == initiator_id),
         users=users,
-        resolver=await load_approver_resolver(session, viewer.organization) if has_open_step else None,
+        resolver=resolver,
     )

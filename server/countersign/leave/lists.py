@@ -1,12 +1,26 @@
 from datetime import date
+from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, or_, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.core.pagination import Page, PageParameters, build_page, decode_cursor
-from countersign.core.search import contains_search_text
+from countersign.core.search import contains_search_text, matches_search_column, use_custom_plans
 from countersign.delegations.resolution import load_approver_resolver
 from countersign.leave.models import LeaveRequest, LeaveStatus, LeaveType
 from countersign.leave.queries import SELECT_REQUESTS
@@ -16,6 +30,17 @@ from countersign.users.models import User
 
 DATE_CURSOR: TypeAdapter[tuple[date, UUID]] = TypeAdapter(tuple[date, UUID])
 LATEST_FIRST = (LeaveRequest.start_date.desc(), LeaveRequest.id.desc())
+CURSOR_PARAMETERS = tuple_(bindparam("cursor_date", type_=Date), bindparam("cursor_id", type_=Uuid))
+ORGANIZATION_ID = bindparam("organization_id", type_=Uuid)
+SEARCH_TEXT = bindparam("search_text", type_=Text)
+
+MATCHING_TYPE_IDS = select(LeaveType.id).where(
+    LeaveType.organization_id == ORGANIZATION_ID, contains_search_text(LeaveType.name, SEARCH_TEXT)
+)
+# For a statement that joins the requester's User.
+MATCHES_LEAVE_SEARCH = or_(
+    LeaveRequest.leave_type_id.in_(MATCHING_TYPE_IDS), matches_search_column(User.search_name, SEARCH_TEXT)
+)
 
 
 def build_status_condition(status: LeaveStatusFilter) -> ColumnElement[bool]:
@@ -26,18 +51,28 @@ def build_status_condition(status: LeaveStatusFilter) -> ColumnElement[bool]:
     return and_(LeaveRequest.waiting_since.is_(None), LeaveRequest.status == LeaveStatus(status))
 
 
-def build_leave_search_condition(user: User, search_text: str) -> ColumnElement[bool]:
-    """Match the requester's or the leave type's name."""
-    matching_type_ids = select(LeaveType.id).where(
-        LeaveType.organization_id == user.organization_id, contains_search_text(LeaveType.name, search_text)
-    )
-    matching_user_ids = select(User.id).where(
-        User.organization_id == user.organization_id, contains_search_text(User.name, search_text)
-    )
-    return or_(
-        LeaveRequest.leave_type_id.in_(matching_type_ids),
-        LeaveRequest.user_id.in_(matching_user_ids.correlate(None)),
-    )
+@cache
+def build_page_statement(
+    scope: LeaveScope, status: LeaveStatusFilter | None, parameter_names: frozenset[str]
+) -> Select[LeaveRequest]:
+    scope_column = User.id if scope is LeaveScope.OWN else User.manager_id
+    query = select(LeaveRequest.id).join(LeaveRequest.requester).where(scope_column == bindparam("user_id"))
+    if status is LeaveStatusFilter.PENDING:
+        # The index of waiting requests starts with this column.
+        query = query.where(LeaveRequest.organization_id == ORGANIZATION_ID)
+    if status:
+        query = query.where(build_status_condition(status))
+    if "search_text" in parameter_names:
+        query = query.where(MATCHES_LEAVE_SEARCH)
+    if "cursor_id" in parameter_names:
+        query = query.where(tuple_(LeaveRequest.start_date, LeaveRequest.id) < CURSOR_PARAMETERS)
+
+    # The subquery sorts narrow rows, and only the page's rows are joined.
+    page_ids = query.order_by(*LATEST_FIRST).limit(bindparam("row_limit")).correlate(None)
+    return SELECT_REQUESTS.where(
+        LeaveRequest.id == any_(func.array(page_ids.scalar_subquery())),
+        LeaveRequest.organization_id == ORGANIZATION_ID,
+    ).order_by(*LATEST_FIRST)
 
 
 async def list_leave_requests(
@@ -50,27 +85,19 @@ async def list_leave_requests(
     search_text: str,
 ) -> Page[LeaveRequestSummary]:
     """Return the user's own requests or those of their direct reports, latest start date first."""
-    query = select(LeaveRequest.id).where(LeaveRequest.organization_id == user.organization_id)
-    if scope is LeaveScope.OWN:
-        query = query.where(LeaveRequest.user_id == user.id)
-    else:
-        query = query.join(User, User.id == LeaveRequest.user_id).where(User.manager_id == user.id)
-    if status:
-        query = query.where(build_status_condition(status))
+    parameters = {"organization_id": user.organization_id, "user_id": user.id, "row_limit": page.row_limit}
     if search_text.strip():
-        query = query.where(build_leave_search_condition(user, search_text))
+        parameters["search_text"] = search_text
+        await use_custom_plans(session)
     if page.cursor:
-        sort_key = tuple_(LeaveRequest.start_date, LeaveRequest.id)
-        query = query.where(sort_key < decode_cursor(page.cursor, DATE_CURSOR))
+        parameters["cursor_date"], parameters["cursor_id"] = decode_cursor(page.cursor, DATE_CURSOR)
 
-    # The subquery sorts narrow rows, and only the page's rows are joined.
-    page_ids = query.order_by(*LATEST_FIRST).limit(page.row_limit).correlate(None)
-    requests = await session.scalars(
-        SELECT_REQUESTS.where(LeaveRequest.id.in_(page_ids)).order_by(*LATEST_FIRST)
-    )
-    resolver = await load_approver_resolver(session, user.organization)
+    statement = build_page_statement(scope, status, frozenset(parameters))
+    requests = (await session.scalars(statement, parameters)).all()
+    has_waiting_request = any(request.waiting_since for request in requests)
+    resolver = await load_approver_resolver(session, user.organization) if has_waiting_request else None
     return build_page(
-        requests.all(),
+        requests,
         page,
         build_item=lambda request: build_leave_summary(request, resolver),
         get_sort_key=lambda request: (request.start_date, request.id),

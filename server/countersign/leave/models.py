@@ -81,7 +81,7 @@ class LeaveRequest(Base):
             where=text("status IN ('pending', 'approved')"),
             name="ex_leave_requests_active_dates",
         ),
-        Index(None, "user_id", "start_date", "id", postgresql_include=["status"]),
+        Index(None, "user_id", "start_date", "id", postgresql_include=["status", "waiting_since"]),
         Index(None, "organization_id", "start_date", "id"),
         Index(
             "ix_leave_requests_waiting",

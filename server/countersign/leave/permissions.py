@@ -1,14 +1,15 @@
 """Who decides and who sees a leave request. Both follow the requester's current manager."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Select, SQLColumnExpression, Uuid, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from countersign.core.errors import NotFoundError
-from countersign.delegations.resolution import ApproverResolver, load_approver_resolver
+from countersign.delegations.resolution import ApproverResolver, build_scope_condition, load_approver_resolver
 from countersign.leave.models import LeaveRequest
 from countersign.leave.queries import find_leave_request
 from countersign.users.models import User
@@ -19,7 +20,9 @@ Manager = aliased(User)
 SELECT_WAITING_REQUESTS = (
     select(LeaveRequest.id, LeaveRequest.waiting_since)
     .join(User, User.id == LeaveRequest.user_id)
-    .where(LeaveRequest.waiting_since.is_not(None))
+    .where(
+        LeaveRequest.organization_id == bindparam("organization_id"), LeaveRequest.waiting_since.is_not(None)
+    )
 )
 
 
@@ -43,17 +46,26 @@ def get_decider_id(requester: User, resolver: ApproverResolver) -> UUID | None:
     return decider.id if decider else None
 
 
-def build_waiting_query(user: User, resolver: ApproverResolver) -> Select[UUID, datetime | None]:
-    """Select id and waiting_since of the waiting requests for which get_decider returns user."""
-    query = SELECT_WAITING_REQUESTS.where(LeaveRequest.organization_id == user.organization_id)
+def get_waiting_parameters(user: User, resolver: ApproverResolver) -> dict[str, object]:
+    """Return the parameters of user's ApproverScope, and the others that build_waiting_query needs."""
     scope = resolver.get_scope(user.id)
-    if not scope.has_assignee(resolver.fallback_approver_id):
-        # Every assignee in a scope is active, so the indexed manager_id column is exact here.
-        return query.where(scope.build_condition(assignee_column=User.manager_id, initiator_column=User.id))
+    parameters = scope.get_parameters() | {"organization_id": user.organization_id}
+    if scope.has_assignee(resolver.fallback_approver_id):
+        parameters["fallback_approver_id"] = resolver.fallback_approver_id
+    return parameters
 
-    assignee_id = func.coalesce(Manager.id, func.nullif(resolver.fallback_approver_id, User.id))
-    return query.outerjoin(Manager, and_(Manager.id == User.manager_id, Manager.is_active)).where(
-        scope.build_condition(assignee_column=assignee_id, initiator_column=User.id)
+
+def build_waiting_query(parameter_names: Collection[str]) -> Select[UUID, datetime | None]:
+    """Select id and waiting_since of the waiting requests for which get_decider returns the scope's user."""
+    query = SELECT_WAITING_REQUESTS
+    # Every assignee in a scope is active, so without the fallback approver the indexed column is exact.
+    assignee_id: SQLColumnExpression[UUID | None] = User.manager_id
+    if "fallback_approver_id" in parameter_names:
+        query = query.outerjoin(Manager, and_(Manager.id == User.manager_id, Manager.is_active))
+        fallback_id = func.nullif(bindparam("fallback_approver_id", type_=Uuid), User.id)
+        assignee_id = func.coalesce(Manager.id, fallback_id)
+    return query.where(
+        build_scope_condition(parameter_names, assignee_column=assignee_id, initiator_column=User.id)
     )
 
 

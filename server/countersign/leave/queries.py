@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Integer, and_, bindparam, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Date, Integer, Uuid, and_, any_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -24,7 +24,9 @@ SELECT_REQUESTS = select(LeaveRequest).options(
     joinedload(LeaveRequest.requester, innerjoin=True).joinedload(User.manager),
     joinedload(LeaveRequest.leave_type, innerjoin=True),
 )
-SELECT_REQUESTS_BY_IDS = SELECT_REQUESTS.where(LeaveRequest.id.in_(bindparam("request_ids")))
+SELECT_REQUESTS_BY_IDS = SELECT_REQUESTS.where(
+    LeaveRequest.id == any_(bindparam("request_ids", type_=ARRAY(Uuid)))
+)
 SELECT_REQUEST = SELECT_REQUESTS.where(LeaveRequest.id == bindparam("request_id")).options(
     joinedload(LeaveRequest.delegate),
     joinedload(LeaveRequest.decider),

@@ -21,7 +21,8 @@ def build_user_summary(user: User | None) -> UserSummary | None:
     return UserSummary.model_validate(user) if user else None
 
 
-def build_leave_summary(request: LeaveRequest, resolver: ApproverResolver) -> LeaveRequestSummary:
+def build_leave_summary(request: LeaveRequest, resolver: ApproverResolver | None) -> LeaveRequestSummary:
+    """resolver may be None if the request is not waiting."""
     return LeaveRequestSummary(
         id=request.id,
         requester=UserSummary.model_validate(request.requester),
@@ -32,7 +33,7 @@ def build_leave_summary(request: LeaveRequest, resolver: ApproverResolver) -> Le
         days=request.days,
         status=request.status,
         is_withdrawal_pending=request.withdrawal_status is WithdrawalStatus.PENDING,
-        waiting_with=get_decider(request.requester, resolver) if request.waiting_since else None,
+        waiting_with=get_decider(request.requester, resolver) if resolver and request.waiting_since else None,
         created_at=request.created_at,
     )
 

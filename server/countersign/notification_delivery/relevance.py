@@ -4,7 +4,8 @@ from sqlalchemy import union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.delegations.resolution import load_approver_resolver
-from countersign.inbox.queries import InboxFilters, build_inbox_queries
+from countersign.inbox.queries import build_inbox_queries
+from countersign.leave.permissions import get_waiting_parameters
 from countersign.notifications.models import Notification, NotificationKind
 from countersign.users.models import User
 
@@ -23,10 +24,11 @@ async def filter_relevant_notifications(
     """Drop the requests for a decision whose item has left the inbox of user since."""
     ref_ids = [notification.ref_id for notification in notifications]
     resolver = await load_approver_resolver(session, user.organization)
-    queries = build_inbox_queries(user, resolver, InboxFilters()).values()
+    parameters = get_waiting_parameters(user, resolver)
+    queries = build_inbox_queries(parameters).values()
     waiting_ids = set(
         await session.scalars(
-            union_all(*(query.where(query.selected_columns.id.in_(ref_ids)) for query in queries))
+            union_all(*(query.where(query.selected_columns.id.in_(ref_ids)) for query in queries)), parameters
         )
     )
     return [

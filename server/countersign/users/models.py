@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.clock import get_now
 from countersign.core.database import Base
-from countersign.core.search import create_search_index
+from countersign.core.search import create_search_column, create_search_index
 
 DEFAULT_WEEKEND_DAYS = (6, 7)
 
@@ -42,8 +42,8 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("manager_id <> id", name="manager_is_another_user"),
         Index(None, "organization_id", "name", "id"),
-        create_search_index("ix_users_name_search", column_name="name"),
-        create_search_index("ix_users_email_search", column_name="email"),
+        create_search_index("ix_users_name_search", column_name="search_name"),
+        create_search_index("ix_users_email_search", column_name="search_email"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -60,6 +60,8 @@ class User(Base):
     password_hash: Mapped[str | None]
     temporary_password_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+    search_name: Mapped[str] = create_search_column("name")
+    search_email: Mapped[str] = create_search_column("email")
 
     organization: Mapped[Organization] = relationship(foreign_keys=[organization_id], lazy="raise")
     manager: Mapped["User | None"] = relationship(remote_side="User.id", lazy="raise")

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.core.search import contains_search_text
+from countersign.core.search import matches_search_column
 from countersign.users.models import User
 
 # key_share=True renders FOR NO KEY UPDATE, which does not block inserts of rows that reference the user.
@@ -16,7 +16,8 @@ def normalize_email(email: str) -> str:
 
 
 def matches_name_or_email(search_text: str) -> ColumnElement[bool]:
-    return contains_search_text(User.name, search_text) | contains_search_text(User.email, search_text)
+    matches_name = matches_search_column(User.search_name, search_text)
+    return matches_name | matches_search_column(User.search_email, search_text)
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:

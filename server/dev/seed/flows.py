@@ -13,6 +13,7 @@ from countersign.attachment_api.multipart import UploadForm
 from countersign.attachment_api.uploads import save_upload
 from countersign.attachments.models import OwnerType
 from countersign.core.clock import get_now, get_today
+from countersign.delegations.resolution import load_approver_resolver
 from countersign.flows.decisions import cancel_own_flow, decide_step
 from countersign.flows.drafts import save_draft
 from countersign.flows.models import Flow, StepStatus
@@ -41,7 +42,8 @@ async def seed_flows(session: AsyncSession, company: Company) -> None:
                 session, company, sample, forms_by_name[sample.content.form_name]
             )
             if not sample.is_draft:
-                await submit_draft(session, company.users[sample.initiator_key], flow.id)
+                resolver = await load_approver_resolver(session, company.organization)
+                await submit_draft(session, company.users[sample.initiator_key], flow.id, resolver)
                 await play_decisions(session, company, sample, flow, clock)
     await mark_notifications_read(session, created_before=now - UNREAD_PERIOD)
 
@@ -82,19 +84,25 @@ async def play_decisions(
         approver = users_by_id[step.assignee_id]
         ids: dict[str, UUID] = {"flow_id": flow.id, "step_id": step.id}
         clock.shift(DECISION_DELAY)
+        resolver = await load_approver_resolver(session, company.organization)
         if approval_count < sample.approval_count:
             comment = sample.approval_comment if approval_count == 0 else None
-            await decide_step(session, approver, **ids, action=StepAction.APPROVE, comment=comment)
+            await decide_step(session, approver, resolver, **ids, action=StepAction.APPROVE, comment=comment)
             approval_count += 1
             continue
         if sample.decline_comment:
             await decide_step(
-                session, approver, **ids, action=StepAction.DECLINE, comment=sample.decline_comment
+                session, approver, resolver, **ids, action=StepAction.DECLINE, comment=sample.decline_comment
             )
         elif sample.reassignee_key:
             colleague_id = company.users[sample.reassignee_key].id
             await reassign_as_approver(
-                session, approver, **ids, approver_id=colleague_id, comment="Could you check this one?"
+                session,
+                approver,
+                resolver,
+                **ids,
+                approver_id=colleague_id,
+                comment="Could you check this one?",
             )
         elif sample.is_cancelled:
             await cancel_own_flow(session, company.users[sample.initiator_key], flow.id)

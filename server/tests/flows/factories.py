@@ -2,6 +2,7 @@
 
 from uuid import uuid4
 
+from countersign.delegations.resolution import load_approver_resolver
 from countersign.flows.decisions import decide_step
 from countersign.flows.drafts import save_draft
 from countersign.flows.models import StepStatus
@@ -21,13 +22,15 @@ async def create_draft(session, initiator, form=None, **values):
 
 async def create_pending_flow(session, initiator, form=None, **values):
     draft = await create_draft(session, initiator, form, **values)
-    return await submit_draft(session, initiator, draft.id)
+    resolver = await load_approver_resolver(session, initiator.organization)
+    return await submit_draft(session, initiator, draft.id, resolver)
 
 
 async def decide_pending_step(session, flow, approver, action=StepAction.APPROVE):
     step = find_step(flow, StepStatus.PENDING)
+    resolver = await load_approver_resolver(session, approver.organization)
     return await decide_step(
-        session, approver, flow_id=flow.id, step_id=step.id, action=action, comment="Seen"
+        session, approver, resolver, flow_id=flow.id, step_id=step.id, action=action, comment="Seen"
     )
 
 

@@ -14,6 +14,7 @@ from countersign.administration.values import clean_text
 from countersign.core.clock import get_now
 from countersign.core.errors import NotFoundError
 from countersign.core.pagination import TEXT_CURSOR, Page, PageParameters, build_page, decode_cursor
+from countersign.core.search import use_custom_plans
 from countersign.users.models import Role, User
 from countersign.users.queries import matches_name_or_email, normalize_email
 
@@ -87,6 +88,7 @@ async def list_people(
 ) -> Page[Person]:
     conditions = [CONDITIONS_BY_FILTER[people_filter]]
     if search_text := extract_email(search_text):
+        await use_custom_plans(session)
         conditions.append(matches_name_or_email(search_text))
     if parameters.cursor:
         conditions.append(tuple_(User.name, User.id) > decode_cursor(parameters.cursor, TEXT_CURSOR))

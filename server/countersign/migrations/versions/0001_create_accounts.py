@@ -57,6 +57,18 @@ def create_users() -> None:
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("temporary_password_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_email",
+            sa.Text(),
+            sa.Computed("normalize_search_text(email)", persisted=True),
+            nullable=False,
+        ),
         sa.CheckConstraint("manager_id <> id", name=op.f("ck_users_manager_is_another_user")),
         sa.ForeignKeyConstraint(["manager_id"], ["users.id"]),
         sa.ForeignKeyConstraint(["organization_id"], ["organizations.id"]),
@@ -68,7 +80,7 @@ def create_users() -> None:
     for column_name in ("name", "email"):
         op.execute(
             f"CREATE INDEX ix_users_{column_name}_search ON users"
-            f" USING gin (normalize_search_text({column_name}) gin_trgm_ops)"
+            f" USING gin (search_{column_name} gin_trgm_ops)"
         )
     op.create_foreign_key(None, "organizations", "users", ["fallback_approver_id"], ["id"])
 

@@ -159,7 +159,7 @@ def index_leave_requests() -> None:
         op.f("ix_leave_requests_user_id_start_date_id"),
         "leave_requests",
         ["user_id", "start_date", "id"],
-        postgresql_include=["status"],
+        postgresql_include=["status", "waiting_since"],
     )
     op.create_index(
         "ix_leave_requests_waiting",
