@@ -70,7 +70,7 @@ async def load_flow_summaries(
         resolver = await load_approver_resolver(session, user.organization)
     summaries: dict[UUID, FlowSummary] = {}
     for row in rows:
-        summary = build_summary(row, user, resolver and build_current_step(row, resolver))
+        summary = build_summary(row, user, build_current_step(row, resolver) if resolver else None)
         if row.is_participant or summary.can_decide:
             summaries[summary.id] = summary
     return [summaries[flow_id] for flow_id in flow_ids if flow_id in summaries]

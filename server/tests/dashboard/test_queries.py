@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 import time_machine
 
 from countersign.core.clock import get_now
@@ -62,11 +63,26 @@ async def test_leave_tile_shows_only_the_first_leave_type(client, leave, session
     assert (balance["leaveTypeName"], balance["available"]) == ("Annual leave", "25")
 
 
-async def test_dashboard_takes_nine_statements(client, session, employee, statements):
+@pytest.mark.parametrize(("flow_count", "expected_count"), [(3, 7), (4, 8)])
+async def test_statement_count_of_an_initiator(
+    client, session, employee, statements, flow_count, expected_count
+):
+    for _ in range(flow_count):
+        await create_pending_flow(session, employee)
+    statements.clear()
+
+    dashboard = await get_dashboard(client, employee)
+
+    assert (dashboard["pendingFlowCount"], len(statements)) == (flow_count, expected_count)
+
+
+async def test_dashboard_of_an_approver_takes_seven_statements(
+    client, session, employee, manager, statements
+):
     await create_pending_flow(session, employee)
     await create_pending_flow(session, employee)
     statements.clear()
 
-    await get_dashboard(client, employee)
+    await get_dashboard(client, manager)
 
-    assert len(statements) == 9
+    assert len(statements) == 7

@@ -98,13 +98,14 @@ class TestScopes:
 
         assert count == len(await list_titles(client, user, scope=scope, status=statuses)) == 2
 
-    @pytest.mark.parametrize("scope", FlowScope)
-    async def test_list_takes_four_statements(self, client, employee, manager, statements, scope):
+    # History has no pending flow, so it does not load the delegations.
+    @pytest.mark.parametrize(("scope", "expected_count"), [("own", 4), ("team", 4), ("history", 3)])
+    async def test_statement_count(self, client, employee, manager, statements, scope, expected_count):
         statements.clear()
 
-        await get_list(client, manager if scope is FlowScope.TEAM else employee, scope=scope)
+        await get_list(client, manager if scope == "team" else employee, scope=scope)
 
-        assert len(statements) == 4
+        assert len(statements) == expected_count
 
 
 async def test_row_agrees_with_the_detail(client, session, employee, manager, colleague, pending_flow):
