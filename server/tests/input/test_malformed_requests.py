@@ -51,6 +51,14 @@ MALFORMED_IMPORTS = {
     "broken start": ("holidays", "a.ics", CALENDAR.format("DTSTART:x")),
     "last date": ("holidays", "a.ics", CALENDAR.format("DTSTART;VALUE=DATE:99991231")),
     "huge duration": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101\r\nDURATION:P999999999D")),
+    "broken occurrence": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101\r\nRECURRENCE-ID:x")),
+    "broken exception": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101\r\nEXDATE:x\r\nRDATE:x")),
+    "two starts": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101\r\nDTSTART:20270102")),
+    "two ids": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101\r\nUID:1\r\nUID:2")),
+    "directory as zone": ("holidays", "a.ics", CALENDAR.format("DTSTART;TZID=Europe:20270101T090000")),
+    "broken zone": ("holidays", "a.ics", "BEGIN:VTIMEZONE\r\nTZID:x\r\nEND:VTIMEZONE\r\n"),
+    "deep calendar": ("holidays", "a.ics", "BEGIN:VCALENDAR\r\n" * 2_000 + "END:VCALENDAR\r\n" * 2_000),
+    "NUL in a name": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101").replace("Day", "\0")),
     "broken rule": ("holidays", "a.ics", CALENDAR.format("DTSTART:20270101\r\nRRULE:FREQ=NEVER")),
 }
 

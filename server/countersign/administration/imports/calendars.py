@@ -20,7 +20,8 @@ def read_calendar_table(content: bytes, year: int) -> Table:
     try:
         # Bytes, because from_ical treats a one-line string as a file path.
         calendars = Calendar.from_ical(decode_text(content).encode(), multiple=True)
-    except ValueError as error:
+    except (ValueError, OSError) as error:
+        # OSError comes from a TZID that names a directory of the time zone database, such as "Europe".
         raise UnreadableFileError(UNREADABLE_MESSAGE) from error
     events = [part for calendar in calendars for part in calendar.walk() if isinstance(part, Event)]
     if not events:
