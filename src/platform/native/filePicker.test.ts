@@ -6,7 +6,6 @@ import * as ImagePicker from 'expo-image-picker';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },

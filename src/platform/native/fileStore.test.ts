@@ -2,8 +2,6 @@ import { File } from 'expo-file-system';
 
 import { fileStore } from './fileStore';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const DOWNLOAD_REQUEST = {
   fileId: 'attachment-1',
   name: '領収書 März.pdf',

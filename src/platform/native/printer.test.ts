@@ -4,7 +4,6 @@ import { printToFileAsync } from 'expo-print';
 import { fileStore } from './fileStore';
 import { printer } from './printer';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 beforeEach(async () => {

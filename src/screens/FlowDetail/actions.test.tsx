@@ -14,8 +14,6 @@ import { setOnline } from '@/testing/renderScreen';
 
 import { pressButton, renderFlowDetail } from './testing/renderFlowDetail';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 function createOwnFlow(overrides = {}) {
   const flow = createPendingFlow({
     initiator: MAYA,
