@@ -2,6 +2,7 @@
 
 from datetime import date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date, format_datetime, format_timedelta
@@ -15,6 +16,8 @@ from countersign.core.clock import get_now
 LOCALE = "en_GB"
 
 
+# Babel takes about 40 microseconds per call, and the page of balances has 400 mostly equal numbers.
+@lru_cache(maxsize=1_000)
 def format_number(number: int | Decimal) -> str:
     return format_decimal(number, locale=LOCALE, decimal_quantization=False)
 

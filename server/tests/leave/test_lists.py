@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 
+from tests.factories import get_auth_headers
 from tests.leave.factories import create_holiday, create_leave_type
 
 
@@ -92,3 +93,15 @@ async def test_overview_uses_the_date_of_the_organization(leave, session, organi
 
     assert overview["nextHoliday"]["date"] == "2028-01-03"
     assert overview["balances"][0]["year"] == 2028
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_count"),
+    [("/leave/types", 2), ("/leave/balances", 2), ("/holidays", 2), ("/leave/overview", 3)],
+)
+async def test_statement_count_of_a_reference_list(client, leave, employee, statements, path, expected_count):
+    statements.clear()
+
+    response = await client.get(path, headers=get_auth_headers(employee))
+
+    assert (response.status_code, len(statements)) == (200, expected_count)

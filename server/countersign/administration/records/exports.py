@@ -3,11 +3,12 @@
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import TypeVarTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
-from sqlalchemy import literal, select
+from sqlalchemy import Row, Select, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -28,12 +29,21 @@ from countersign.leave.models import LeaveRequest, LeaveStatus, LeaveType
 from countersign.users.models import Role, User
 
 BATCH_ROW_COUNT = 500
+Columns = TypeVarTuple("Columns")
 Rows = AsyncIterator[Sequence[Cell]]
 
 
 class PeriodInput(BaseModel):
     start: TypedDate
     end: TypedDate
+
+
+async def _stream_rows(session: AsyncSession, statement: Select[*Columns]) -> AsyncIterator[Row[*Columns]]:
+    result = await session.stream(statement.execution_options(yield_per=BATCH_ROW_COUNT))
+    # Iterating over the result itself would switch greenlets for every row.
+    async for batch in result.partitions():
+        for row in batch:
+            yield row
 
 
 def _format_boolean(value: object) -> str:
@@ -49,12 +59,12 @@ def export_people(session: AsyncSession, administrator: User) -> CsvChunks:
 
 async def _read_people(session: AsyncSession, administrator: User) -> Rows:
     manager = aliased(User)
-    rows = await session.stream(
+    rows = _stream_rows(
+        session,
         select(User.name, User.email, manager.email, User.role, User.language, User.is_active)
         .outerjoin(manager, manager.id == User.manager_id)
         .where(User.organization_id == administrator.organization_id)
-        .order_by(User.name, User.id)
-        .execution_options(yield_per=BATCH_ROW_COUNT)
+        .order_by(User.name, User.id),
     )
     async for name, email, manager_email, role, language, is_active in rows:
         is_administrator = _format_boolean(role is Role.ADMIN)
@@ -79,7 +89,8 @@ def export_leave(session: AsyncSession, administrator: User, period: PeriodInput
 async def _read_leave(session: AsyncSession, administrator: User, period: PeriodInput) -> Rows:
     # A request has a maximum length, which gives the index on start_date a lower bound.
     earliest_start = period.start - timedelta(days=MAX_RANGE_DAY_COUNT)
-    rows = await session.stream(
+    rows = _stream_rows(
+        session,
         select(User.name, User.email, LeaveType.name, LeaveRequest)
         .join(LeaveRequest.requester)
         .join(LeaveRequest.leave_type)
@@ -89,8 +100,7 @@ async def _read_leave(session: AsyncSession, administrator: User, period: Period
             LeaveRequest.start_date.between(earliest_start, period.end),
             LeaveRequest.end_date >= period.start,
         )
-        .order_by(LeaveRequest.start_date, LeaveRequest.id)
-        .execution_options(yield_per=BATCH_ROW_COUNT)
+        .order_by(LeaveRequest.start_date, LeaveRequest.id),
     )
     async for name, email, type_name, request in rows:
         if dates := [day for day in request.working_dates if period.start <= day <= period.end]:
@@ -167,7 +177,8 @@ async def _read_flows(
     fields = {(version.version, field.key): field for version in versions for field in version.fields}
     # Inlined, because a prepared statement with a bound status cannot use the partial index.
     is_completed = Flow.status == literal(FlowStatus.COMPLETED.value, literal_execute=True)
-    rows = await session.stream(
+    rows = _stream_rows(
+        session,
         select(
             Flow.number,
             User.name,
@@ -179,8 +190,7 @@ async def _read_flows(
         )
         .join(User, User.id == Flow.initiator_id)
         .where(Flow.form_id == form.id, is_completed, Flow.form_version <= form.version)
-        .order_by(Flow.finished_at, Flow.id)
-        .execution_options(yield_per=BATCH_ROW_COUNT)
+        .order_by(Flow.finished_at, Flow.id),
     )
     async for number, name, email, submitted_at, finished_at, version, values in rows:
         cells = [column.read_cell(fields.get((version, column.field_key)), values) for column in columns]
