@@ -6,6 +6,7 @@ from pydantic import BaseModel, Field, field_validator
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.changes import assign_attributes, lock_administration, record_change
+from countersign.administration.handover import change_approvers
 from countersign.administration.people.queries import resolve_person
 from countersign.administration.values import Name
 from countersign.users.models import User
@@ -50,12 +51,13 @@ async def update_organization(
         )
     organization = administrator.organization
     await session.refresh(organization)
-    differences = assign_attributes(
-        organization,
-        name=settings.name,
-        time_zone=settings.time_zone,
-        weekend_days=settings.weekend_days,
-        fallback_approver_id=fallback_approver.id if fallback_approver else None,
-    )
+    async with change_approvers(session, administrator):
+        differences = assign_attributes(
+            organization,
+            name=settings.name,
+            time_zone=settings.time_zone,
+            weekend_days=settings.weekend_days,
+            fallback_approver_id=fallback_approver.id if fallback_approver else None,
+        )
     if differences:
         record_change(session, administrator, "organization.updated", organization.id, **differences)

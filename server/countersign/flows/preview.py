@@ -16,7 +16,7 @@ async def build_route_preview(
 ) -> RoutePreview:
     """Return the steps that a submit of `values` would create now. `values` may be partial or invalid."""
     _, version = await get_form_with_version(session, user, form_id)
-    candidates = await load_candidates(session, user, list_named_approver_ids(version.chain), lock=False)
+    candidates = await load_candidates(session, user, list_named_approver_ids(version.chain))
     try:
         steps = build_steps(version.chain, values, candidates, initiator_id=user.id)
     except NoApproverError:

@@ -31,8 +31,6 @@ SELECT_CANDIDATES = select(User.id, User.manager_id, User.is_active).where(
         )
     )
 )
-# The shared lock makes a deactivation or a change of manager wait, and then see the new steps.
-LOCK_CANDIDATES = SELECT_CANDIDATES.order_by(User.id).with_for_update(read=True, of=User)
 
 
 @dataclass(frozen=True)
@@ -66,14 +64,10 @@ class Candidates:
         raise NoApproverError
 
 
-async def load_candidates(
-    session: AsyncSession, user: User, named_ids: list[UUID], *, lock: bool
-) -> Candidates:
+async def load_candidates(session: AsyncSession, user: User, named_ids: list[UUID]) -> Candidates:
     fallback_approver_id = user.organization.fallback_approver_id
     user_ids = [user_id for user_id in (user.id, fallback_approver_id, *named_ids) if user_id]
-    rows = (
-        await session.execute(LOCK_CANDIDATES if lock else SELECT_CANDIDATES, {"user_ids": user_ids})
-    ).all()
+    rows = (await session.execute(SELECT_CANDIDATES, {"user_ids": user_ids})).all()
     return Candidates(
         manager_ids={row.id: row.manager_id for row in rows},
         active_user_ids={row.id for row in rows if row.is_active},

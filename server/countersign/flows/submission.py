@@ -23,6 +23,7 @@ from countersign.forms.validation import validate_values
 from countersign.forms.values import remove_blank_values
 from countersign.notifications.models import NotificationKind
 from countersign.users.models import User
+from countersign.users.queries import lock_organization
 
 FIRST_FLOW_NUMBER = 1001
 
@@ -39,13 +40,14 @@ ALLOCATE_NUMBER = (
 
 async def submit_draft(session: AsyncSession, user: User, flow_id: UUID, resolver: ApproverResolver) -> Flow:
     """Submit the user's draft. A repeated request returns the flow unchanged."""
+    await lock_organization(session, user.organization_id, is_shared=True)
     flow = await lock_own_flow(session, user, flow_id)
     if flow.status is not FlowStatus.DRAFT:
         return flow
     await validate_draft(session, flow)
 
     chain = flow.version.chain
-    candidates = await load_candidates(session, user, list_named_approver_ids(chain), lock=True)
+    candidates = await load_candidates(session, user, list_named_approver_ids(chain))
     flow.steps = build_steps(chain, flow.values, candidates, initiator_id=user.id)
     set_values(flow, remove_blank_values(flow.values))
     flow.status = FlowStatus.PENDING

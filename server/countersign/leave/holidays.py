@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Iterable
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import Date, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
@@ -10,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.audit.recording import record_audit_entry
 from countersign.core.errors import NotFoundError
-from countersign.core.locks import acquire_advisory_lock
 from countersign.delegations.resolution import ApproverResolver, load_approver_resolver
 from countersign.leave.balances import charge_days, release_days
 from countersign.leave.changes import close_leave_request, notify_about_leave, record_leave_change
@@ -19,14 +17,7 @@ from countersign.leave.models import Holiday, LeaveRequest, LeaveStatus
 from countersign.leave.queries import IS_ACTIVE_IN_RANGE, SELECT_REQUESTS
 from countersign.notifications.models import NotificationKind, NotificationOutcome
 from countersign.users.models import User
-
-
-async def lock_holidays(session: AsyncSession, organization_id: UUID, *, is_shared: bool = False) -> None:
-    """Submissions share this lock and a holiday change holds it alone, so a recount misses no request.
-
-    Acquire it before any user lock.
-    """
-    await acquire_advisory_lock(session, f"holidays:{organization_id}", is_shared=is_shared)
+from countersign.users.queries import lock_organization
 
 
 async def add_holidays(session: AsyncSession, actor: User, holidays: Iterable[tuple[date, str]]) -> int:
@@ -34,7 +25,7 @@ async def add_holidays(session: AsyncSession, actor: User, holidays: Iterable[tu
     rows = [{"organization_id": actor.organization_id, "date": day, "name": name} for day, name in holidays]
     if not rows:
         return 0
-    await lock_holidays(session, actor.organization_id)
+    await lock_organization(session, actor.organization_id)
     statement = insert(Holiday).on_conflict_do_nothing().returning(Holiday.date, Holiday.name)
     added = (await session.execute(statement, rows)).all()
     for day, name in added:
@@ -45,7 +36,7 @@ async def add_holidays(session: AsyncSession, actor: User, holidays: Iterable[tu
 
 
 async def remove_holiday(session: AsyncSession, actor: User, day: date) -> None:
-    await lock_holidays(session, actor.organization_id)
+    await lock_organization(session, actor.organization_id)
     name = await session.scalar(
         delete(Holiday)
         .where(Holiday.organization_id == actor.organization_id, Holiday.date == day)

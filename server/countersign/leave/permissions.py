@@ -12,10 +12,13 @@ from countersign.core.errors import NotFoundError
 from countersign.delegations.resolution import ApproverResolver, build_scope_condition, load_approver_resolver
 from countersign.leave.models import LeaveRequest
 from countersign.leave.queries import find_leave_request
-from countersign.users.models import User
+from countersign.users.models import Organization, User
 from countersign.users.schemas import UserSummary
 
 Manager = aliased(User)
+IS_ACTIVE_MANAGER = and_(Manager.id == User.manager_id, Manager.is_active)
+# get_assignee in SQL, for a statement that has an outer join to Manager on IS_ACTIVE_MANAGER.
+ASSIGNEE_ID = func.coalesce(Manager.id, func.nullif(bindparam("fallback_approver_id", type_=Uuid), User.id))
 
 SELECT_WAITING_REQUESTS = (
     select(LeaveRequest.id, LeaveRequest.waiting_since)
@@ -23,6 +26,11 @@ SELECT_WAITING_REQUESTS = (
     .where(
         LeaveRequest.organization_id == bindparam("organization_id"), LeaveRequest.waiting_since.is_not(None)
     )
+)
+SELECT_WAITING_ASSIGNEES = (
+    SELECT_WAITING_REQUESTS.with_only_columns(LeaveRequest.id, User.id, ASSIGNEE_ID)
+    .outerjoin(Manager, IS_ACTIVE_MANAGER)
+    .where(User.is_active)
 )
 
 
@@ -61,12 +69,23 @@ def build_waiting_query(parameter_names: Collection[str]) -> Select[UUID, dateti
     # Every assignee in a scope is active, so without the fallback approver the indexed column is exact.
     assignee_id: SQLColumnExpression[UUID | None] = User.manager_id
     if "fallback_approver_id" in parameter_names:
-        query = query.outerjoin(Manager, and_(Manager.id == User.manager_id, Manager.is_active))
-        fallback_id = func.nullif(bindparam("fallback_approver_id", type_=Uuid), User.id)
-        assignee_id = func.coalesce(Manager.id, fallback_id)
+        query = query.outerjoin(Manager, IS_ACTIVE_MANAGER)
+        assignee_id = ASSIGNEE_ID
     return query.where(
         build_scope_condition(parameter_names, assignee_column=assignee_id, initiator_column=User.id)
     )
+
+
+async def load_waiting_decider_ids(
+    session: AsyncSession, organization: Organization
+) -> dict[UUID, UUID | None]:
+    """Return, by request id, what get_decider_id returns for each waiting request of an active user."""
+    resolver = await load_approver_resolver(session, organization)
+    parameters = {"organization_id": organization.id, "fallback_approver_id": resolver.fallback_approver_id}
+    return {
+        request_id: assignee_id and resolver.get_approver_id(assignee_id=assignee_id, initiator_id=user_id)
+        for request_id, user_id, assignee_id in await session.execute(SELECT_WAITING_ASSIGNEES, parameters)
+    }
 
 
 def get_viewer_ids(request: LeaveRequest, resolver: ApproverResolver) -> set[UUID]:

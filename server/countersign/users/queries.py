@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from countersign.core.locks import acquire_advisory_lock
 from countersign.core.search import matches_search_column
 from countersign.users.models import User
 
@@ -18,6 +19,15 @@ def normalize_email(email: str) -> str:
 def matches_name_or_email(search_text: str) -> ColumnElement[bool]:
     matches_name = matches_search_column(User.search_name, search_text)
     return matches_name | matches_search_column(User.search_email, search_text)
+
+
+async def lock_organization(session: AsyncSession, organization_id: UUID, *, is_shared: bool = False) -> None:
+    """Guard the holidays and the approvers that requests are counted and routed with.
+
+    Submissions and reassignments share the lock, and a change of either holds it exclusively, so the change
+    misses no request. Acquire it before the row of any user or flow.
+    """
+    await acquire_advisory_lock(session, f"organization:{organization_id}", is_shared=is_shared)
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:

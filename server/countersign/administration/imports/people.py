@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.changes import execute_in_batches, record_changes
+from countersign.administration.handover import change_approvers
 from countersign.administration.imports.plans import Change, Plan, Problem, Upload
 from countersign.administration.imports.tables import Column, Row
 from countersign.administration.people.editing import (
@@ -83,9 +84,10 @@ async def import_people(session: AsyncSession, administrator: User, upload: Uplo
     plan = await plan_people(session, administrator, upload)
     plan.check_no_problems()
     await _insert_accounts(session, administrator, plan.new_accounts)
-    await update_users(
-        session, administrator, {user: vars(new) for user, new in plan.updated_accounts.items()}
-    )
+    async with change_approvers(session, administrator):
+        await update_users(
+            session, administrator, {user: vars(new) for user, new in plan.updated_accounts.items()}
+        )
     return len(plan.changes)
 
 

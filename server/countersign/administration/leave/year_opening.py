@@ -6,7 +6,7 @@ from decimal import Decimal
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.administration.changes import record_change
+from countersign.administration.changes import lock_administration, record_change
 from countersign.administration.leave.balances import (
     Balance,
     BalanceKey,
@@ -70,6 +70,7 @@ async def plan_year(session: AsyncSession, administrator: User, year: int, *, ca
 
 async def open_year(session: AsyncSession, administrator: User, year: int, *, carry_over: bool) -> int:
     """Return the number of balances that changed."""
+    await lock_administration(session, administrator)
     await lock_all_users(session, administrator)
     plan = await plan_year(session, administrator, year, carry_over=carry_over)
     await save_entitlements(

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.changes import lock_administration, record_change
 from countersign.administration.errors import RefusalError
+from countersign.administration.handover import change_approvers
 from countersign.administration.people.editing import (
     LAST_ADMINISTRATOR_MESSAGE,
     is_last_administrator,
@@ -66,14 +67,14 @@ async def deactivate_person(
         raise RefusalError(LAST_ADMINISTRATOR_MESSAGE)
 
     await cancel_invitation(session, user)
-    # This locks the user, so no flow can be routed to them after their steps are counted.
-    await end_user_sessions(session, user)
-    user.is_active = False
-    duties = await get_duties(session, administrator, user)
-    await _move_reports(session, administrator, user, duties.reports, choices.new_manager)
     details: dict[str, object] = {}
-    if duties.needs_successor:
-        details = await _hand_over_approvals(session, administrator, user, duties, choices.successor)
+    async with change_approvers(session, administrator):
+        await end_user_sessions(session, user)
+        user.is_active = False
+        duties = await get_duties(session, administrator, user)
+        await _move_reports(session, administrator, user, duties.reports, choices.new_manager)
+        if duties.needs_successor:
+            details = await _hand_over_approvals(session, administrator, user, duties, choices.successor)
     record_change(session, administrator, "user.deactivated", user.id, **details)
 
 
@@ -117,7 +118,8 @@ async def reactivate_person(session: AsyncSession, administrator: User, user_id:
     await lock_administration(session, administrator)
     user = await get_user(session, administrator, user_id)
     if not user.is_active:
-        user.is_active = True
+        async with change_approvers(session, administrator):
+            user.is_active = True
         record_change(session, administrator, "user.reactivated", user.id)
 
 

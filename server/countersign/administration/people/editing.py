@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.changes import assign_attributes, lock_administration, record_change
 from countersign.administration.errors import RefusalError
+from countersign.administration.handover import change_approvers
 from countersign.administration.people.hierarchy import check_no_cycle
 from countersign.administration.people.queries import extract_email, get_user, resolve_person
 from countersign.administration.values import Email, Name
@@ -94,13 +95,17 @@ async def update_person(
         "role": choose_role(user.role, is_administrator=person.is_administrator),
         "language": person.language,
     }
-    await update_users(session, administrator, {user: values})
+    async with change_approvers(session, administrator):
+        await update_users(session, administrator, {user: values})
 
 
 async def update_users(
     session: AsyncSession, administrator: User, values_by_user: Mapping[User, Mapping[str, object]]
 ) -> None:
-    """Assign validated attributes, audit the differences, and update the copies that flows keep."""
+    """Assign validated attributes, audit the differences, and update the copies that flows keep.
+
+    Call it inside change_approvers.
+    """
     differences_by_id = {
         user.id: assign_attributes(user, **values) for user, values in values_by_user.items()
     }

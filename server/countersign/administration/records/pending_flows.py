@@ -13,10 +13,12 @@ from countersign.core.pagination import TIME_CURSOR, Page, PageParameters, build
 from countersign.core.schemas import CommentText
 from countersign.delegations.resolution import load_approver_resolver
 from countersign.flows.models import Flow, FlowStatus
+from countersign.flows.permissions import lock_flow
 from countersign.flows.reassignment import reassign_as_administrator
 from countersign.forms.models import Form
 from countersign.forms.schemas import FormIcon
 from countersign.users.models import User
+from countersign.users.queries import lock_organization
 
 # Inlined, because a prepared statement with a bound status cannot use the partial index.
 IS_PENDING = Flow.status == literal(FlowStatus.PENDING.value, literal_execute=True)
@@ -104,6 +106,9 @@ async def reassign_flow(
     session: AsyncSession, administrator: User, flow_id: UUID, reassignment: ReassignmentInput
 ) -> User:
     """Return the new approver."""
+    # Locked before the comparison, so that a simultaneous approval cannot make this move the next step.
+    await lock_organization(session, administrator.organization_id, is_shared=True)
+    await lock_flow(session, administrator, flow_id)
     flow = await get_pending_flow(session, administrator, flow_id)
     if flow.assigned_at != reassignment.assigned_at:
         raise RefusalError(f"This flow has just moved on to {flow.approver_name}. Check it and try again.")

@@ -15,7 +15,7 @@
   {{ display.media(display.tile("check", "success"), "No open steps", "No flow is waiting for them.") }}
   {% endif %}
   {% if duties.reports %}
-  {{ controls.person("new_manager", "Who manages their " ~ duties.reports | length | count_of("direct report", "direct reports") ~ "?", user.manager if user.manager and user.manager.is_active, hint="If you leave this empty, the fallback approver decides their leave.") }}
+  {{ controls.person("new_manager", "Who manages their " ~ duties.reports | length | count_of("direct report", "direct reports") ~ "?", user.manager if user.manager and user.manager.is_active, hint="If you leave this empty, their flows skip the manager’s step, and the fallback approver decides their leave.") }}
   {% endif %}
 </div>
 {{ controls.submit_row("Deactivate", path, "danger") }}
