@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import { createDashboard } from '@/screens/shared/testing/listFactories';
 import { createProfile } from '@/testing/factories';
 import { createErrorResponse } from '@/testing/fakeApi';
 import { getLatestSocket } from '@/testing/fakeWebSocket';
+import { pressControl } from '@/testing/interactions';
+import { createDashboard } from '@/testing/listFactories';
 import { createSignedInAdapters, renderApp, setAppState } from '@/testing/renderApp';
 
 import { createFakeAdapters } from './platform/testing/fakeAdapters';

@@ -18,7 +18,7 @@ import type { AccountKey } from './accounts';
 import { signInToApi } from './server';
 
 /** The seed has full balances and no leave in June of this year. */
-export const NEXT_YEAR = new Date().getFullYear() + 1;
+const NEXT_YEAR = new Date().getFullYear() + 1;
 
 export function shiftDate(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');

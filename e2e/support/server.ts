@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { getCredentials, SIGN_IN_CODE, type AccountKey } from './accounts';
 import { API_URL, PYTHON_PATH, SERVER_DIRECTORY } from './environment';
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

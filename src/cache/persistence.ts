@@ -20,7 +20,7 @@ const MAX_CACHED_PAGE_COUNT = 3;
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
-export interface CachePersistence {
+interface CachePersistence {
   /** Loads the stored queries, if they belong to `userId` and to this version of the app. */
   restore(userId: string): Promise<void>;
   /** Stores every later change of the cache as `userId`'s. */

@@ -9,10 +9,13 @@ import {
   fetchLeaveOverview,
   fetchLeaveRequest,
   fetchLeaveRequestCalendar,
+  fetchLeaveRequests,
   previewLeave,
+  type LeaveListFilters,
 } from '@/services/leave';
 
 import { queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useLeaveOverview() {
   return useQuery({
@@ -77,4 +80,12 @@ export function useLeaveCache(requestId: string) {
   }
 
   return { reloadRequest, storeRequest };
+}
+
+export function useLeaveList(filters: LeaveListFilters) {
+  return usePagedQuery({
+    queryKey: queryKeys.leaveList(filters),
+    fetchPage: (cursor) => fetchLeaveRequests(filters, cursor),
+    meta: { persist: !filters.searchText },
+  });
 }

@@ -25,7 +25,6 @@ export const queryKeys = {
   flowDetails: ['flows', 'detail'],
   flow: (flowId: string) => ['flows', 'detail', flowId],
 
-  leaveTypes: ['leave', 'types'],
   /** The prefix of everything that a change to any leave request can affect. */
   leaveSummaries: ['leave', 'summary'],
   leaveBalances: (year: number) => ['leave', 'summary', 'balances', year],
@@ -34,6 +33,5 @@ export const queryKeys = {
   leavePreview: (filters: object) => ['leave', 'summary', 'preview', filters],
   leaveRequests: ['leave', 'detail'],
   leaveRequest: (requestId: string) => ['leave', 'detail', requestId],
-  holidays: (year: number) => ['holidays', year],
   delegations: ['delegations'],
 } as const;

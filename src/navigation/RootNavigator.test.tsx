@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import { createDashboard } from '@/screens/shared/testing/listFactories';
+import { pressControl } from '@/testing/interactions';
+import { createDashboard } from '@/testing/listFactories';
 import { renderApp } from '@/testing/renderApp';
 
 import { linking } from './linking';

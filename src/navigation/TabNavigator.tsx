@@ -1,4 +1,4 @@
-import { useDashboard } from '@/hooks/useDashboard';
+import { useDashboard } from '@/hooks/dashboard';
 import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
 import { InboxScreen } from '@/screens/Inbox/InboxScreen';
 import { MyFlowsScreen } from '@/screens/MyFlows/MyFlowsScreen';

@@ -1,5 +1,5 @@
 import type { FileStore } from '@/platform/fileStore';
-import { getAttachmentUri, isImage, type AttachmentFile } from '@/services/attachmentDownloads';
+import { getAttachmentUri, isImage, type AttachmentFile } from '@/services/attachments';
 
 /** Data URIs by attachment id. iOS loads no file URL while it prints. */
 export type InlineImages = ReadonlyMap<string, string>;

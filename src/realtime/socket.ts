@@ -7,7 +7,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 type ServerMessage = ServerEvent | { type: 'ready' | 'pong' };
 
-export interface SocketOptions {
+interface SocketOptions {
   url: string;
   getToken(): string | undefined;
   onEvent(event: ServerEvent): void;

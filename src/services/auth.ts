@@ -50,8 +50,8 @@ export async function changePassword(body: ChangePasswordRequest): Promise<void>
 
 /** Returns the id of the challenge whose code is mailed. */
 export async function requestPasswordReset(email: string, deviceSecret?: string): Promise<string> {
-  const response = await apiClient.post<ChallengeResponse>('/auth/forgot', { email, deviceSecret });
-  return response.data.challenge;
+  return (await apiClient.post<ChallengeResponse>('/auth/forgot', { email, deviceSecret })).data
+    .challenge;
 }
 
 /** Returns the token of a new session. */

@@ -2,6 +2,5 @@ import { apiClient } from './client';
 import type { Dashboard } from './generated';
 
 export async function fetchDashboard(): Promise<Dashboard> {
-  const response = await apiClient.get<Dashboard>('/dashboard');
-  return response.data;
+  return (await apiClient.get<Dashboard>('/dashboard')).data;
 }

@@ -1,9 +1,5 @@
-import { apiClient } from '@/services/client';
-import type {
-  DelegationCreation,
-  DelegationOverview,
-  DelegationSummary,
-} from '@/services/generated';
+import { apiClient } from './client';
+import type { DelegationCreation, DelegationOverview, DelegationSummary } from './generated';
 
 export async function fetchDelegationOverview(): Promise<DelegationOverview> {
   return (await apiClient.get<DelegationOverview>('/delegations')).data;

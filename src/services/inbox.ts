@@ -7,6 +7,5 @@ export type InboxFilters = Omit<InboxParameters, 'cursor' | 'limit'>;
 export type InboxItem = ListInboxItemsResponse['items'][number];
 
 export async function fetchInboxPage(params: InboxParameters) {
-  const response = await apiClient.get<ListInboxItemsResponse>('/inbox', { params });
-  return response.data;
+  return (await apiClient.get<ListInboxItemsResponse>('/inbox', { params })).data;
 }

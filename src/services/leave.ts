@@ -1,4 +1,4 @@
-import { apiClient } from '@/services/client';
+import { apiClient } from './client';
 import type {
   BalanceSummary,
   DateRange,
@@ -14,12 +14,17 @@ import type {
   LeaveStatusFilter,
   LeaveSubmission,
   PageLeaveRequestSummary,
-} from '@/services/generated';
+} from './generated';
 
 export interface LeaveListFilters {
   scope: LeaveScope;
   status?: LeaveStatusFilter;
   searchText?: string;
+}
+
+// `requestId` can come from a deep link.
+function getRequestPath(requestId: string): string {
+  return `/leave/requests/${encodeURIComponent(requestId)}`;
 }
 
 export async function fetchLeaveOverview(): Promise<LeaveOverview> {
@@ -55,11 +60,11 @@ export async function fetchLeaveRequests(
 }
 
 export async function fetchLeaveRequest(requestId: string): Promise<LeaveRequestDetail> {
-  return (await apiClient.get<LeaveRequestDetail>(`/leave/requests/${requestId}`)).data;
+  return (await apiClient.get<LeaveRequestDetail>(getRequestPath(requestId))).data;
 }
 
 export async function fetchLeaveRequestCalendar(requestId: string): Promise<LeaveCalendar> {
-  return (await apiClient.get<LeaveCalendar>(`/leave/requests/${requestId}/calendar`)).data;
+  return (await apiClient.get<LeaveCalendar>(`${getRequestPath(requestId)}/calendar`)).data;
 }
 
 export async function submitLeaveRequest(submission: LeaveSubmission): Promise<LeaveRequestDetail> {
@@ -71,7 +76,7 @@ async function postAction(
   action: string,
   body?: object,
 ): Promise<LeaveRequestDetail> {
-  return (await apiClient.post<LeaveRequestDetail>(`/leave/requests/${requestId}/${action}`, body))
+  return (await apiClient.post<LeaveRequestDetail>(`${getRequestPath(requestId)}/${action}`, body))
     .data;
 }
 

@@ -1,5 +1,5 @@
 import { apiClient, getAuthorizationHeaders } from './client';
-import type { Profile, ProfileUpdate } from './generated';
+import type { PageColleague, Profile, ProfileUpdate } from './generated';
 
 /** Fetches the profile of `token`'s user, by default the signed-in one. */
 export async function fetchProfile(token?: string): Promise<Profile> {
@@ -8,4 +8,8 @@ export async function fetchProfile(token?: string): Promise<Profile> {
 
 export async function updateProfile(changes: ProfileUpdate): Promise<Profile> {
   return (await apiClient.patch<Profile>('/me', changes)).data;
+}
+
+export async function searchColleagues(searchText: string): Promise<PageColleague> {
+  return (await apiClient.get<PageColleague>('/users', { params: { searchText } })).data;
 }

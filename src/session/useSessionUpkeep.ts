@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { subscribeToForeground } from '@/hooks/appState';
-import { useProfileQuery, useUpdateProfile } from '@/hooks/profile';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useProfileQuery, useUpdateProfile } from '@/hooks/users';
 import { useLanguage } from '@/locales/i18n';
 import { renewToken } from '@/services/auth';
 import { getSessionToken, updateSession, useSessionStore } from '@/stores/session';

@@ -2,7 +2,7 @@ import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { apiClient, setApiUrl } from '@/services/client';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** The method and path, for example "GET /me". */
   route: string;
   params: Record<string, unknown>;

@@ -9,11 +9,11 @@ import { ScreenFrame } from '@/components/layouts/ScreenFrame';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
 import { useFormatters } from '@/formatting/formatters';
-import { useAttachmentUri } from '@/hooks/useAttachmentUri';
+import { useAttachmentUri } from '@/hooks/attachments';
 import type { StackScreenProps } from '@/navigation/routes';
 import { usePlatform } from '@/platform/PlatformProvider';
 import { getAttachmentIcon } from '@/screens/shared/AttachmentThumbnail';
-import { isImage, isPdf, type AttachmentFile } from '@/services/attachmentDownloads';
+import { isImage, isPdf, type AttachmentFile } from '@/services/attachments';
 
 import { LoadingPreview } from './components/LoadingPreview';
 import { PdfPreview, type PdfPosition, type PreviewFailure } from './components/PdfPreview';

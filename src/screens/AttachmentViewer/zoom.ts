@@ -1,4 +1,4 @@
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -9,7 +9,7 @@ export interface Size {
 }
 
 /** The content is scaled about the view's center, then translated by `x` and `y`. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import { createDashboard } from '@/screens/shared/testing/listFactories';
 import { createErrorResponse } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
+import { createDashboard } from '@/testing/listFactories';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { DashboardScreen } from './DashboardScreen';

@@ -1,5 +1,5 @@
 import { DetailLayout } from '@/components/layouts/DetailLayout';
-import { useDashboard } from '@/hooks/useDashboard';
+import { useDashboard } from '@/hooks/dashboard';
 
 import { AwaitingCard } from './components/AwaitingCard';
 import { CountTiles } from './components/CountTiles';

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { freezeDate, LENA, SOFIA } from '@/screens/Leave/testing/leaveFactories';
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { DelegationScreen } from './DelegationScreen';

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailLayout } from '@/components/layouts/DetailLayout';
-import { useFlow } from '@/hooks/useFlow';
+import { useFlow } from '@/hooks/flows';
 import type { StackScreenProps } from '@/navigation/routes';
-import { useOpenNextInboxItem } from '@/screens/shared/useOpenNextInboxItem';
+import { useOpenNextInboxItem } from '@/screens/shared/hooks/useOpenNextInboxItem';
 import { isNotFoundError } from '@/services/ApiError';
 
 import { FlowMenu } from './components/FlowMenu';

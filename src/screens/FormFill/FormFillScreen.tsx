@@ -3,7 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
 import { FormLayout } from '@/components/layouts/FormLayout';
-import { useFormDefinition, useOpenedDraft } from '@/hooks/useFormFill';
+import { useOpenedDraft } from '@/hooks/drafts';
+import { useFormDefinition } from '@/hooks/forms';
 import type { StackScreenProps } from '@/navigation/routes';
 import { isNotFoundError } from '@/services/ApiError';
 

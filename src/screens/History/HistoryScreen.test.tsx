@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, typeSearchText } from '@/screens/shared/testing/interactions';
-import {
-  createFlowSummary,
-  createFormSummary,
-  DANIEL,
-} from '@/screens/shared/testing/listFactories';
 import { createPage } from '@/testing/fakeApi';
+import { pressControl, typeSearchText } from '@/testing/interactions';
+import { createFlowSummary, createFormSummary, DANIEL } from '@/testing/listFactories';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { HistoryScreen } from './HistoryScreen';

@@ -8,11 +8,11 @@ import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
 import { SearchInput } from '@/components/composites/SearchInput';
 import { ListLayout } from '@/components/layouts/ListLayout';
-import { useFlowList } from '@/hooks/useFlowList';
+import { useFlowList } from '@/hooks/flows';
 import { FlowRow } from '@/screens/shared/FlowRow';
+import { useFormFilter } from '@/screens/shared/hooks/useFormFilter';
+import { useSearch } from '@/screens/shared/hooks/useSearch';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
-import { useFormFilter } from '@/screens/shared/useFormFilter';
-import { useSearch } from '@/screens/shared/useSearch';
 
 import { DateRangeFilter } from './components/DateRangeFilter';
 import { FilterChip } from './components/FilterChip';

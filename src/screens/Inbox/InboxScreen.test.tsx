@@ -1,15 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FORMATTERS } from '@/formatting/formatters';
-import { pressControl, typeSearchText } from '@/screens/shared/testing/interactions';
+import { createErrorResponse, createPage, TIMEOUT_FAILURE } from '@/testing/fakeApi';
+import { pressControl, typeSearchText } from '@/testing/interactions';
 import {
   createDashboard,
   createFlowInboxItem,
   createFlowSummary,
   createLeaveInboxItem,
   PRIYA,
-} from '@/screens/shared/testing/listFactories';
-import { createErrorResponse, createPage, TIMEOUT_FAILURE } from '@/testing/fakeApi';
+} from '@/testing/listFactories';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { InboxScreen } from './InboxScreen';

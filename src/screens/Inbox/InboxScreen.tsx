@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { SearchInput } from '@/components/composites/SearchInput';
 import { ListLayout } from '@/components/layouts/ListLayout';
-import { useInbox } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/inbox';
 import type { TabScreenProps } from '@/navigation/routes';
 import { ActiveFilters } from '@/screens/shared/ActiveFilters';
-import { useFormFilter } from '@/screens/shared/useFormFilter';
-import { useSearch } from '@/screens/shared/useSearch';
+import { useFormFilter } from '@/screens/shared/hooks/useFormFilter';
+import { useSearch } from '@/screens/shared/hooks/useSearch';
 
 import { InboxHeaderAction } from './components/InboxHeaderAction';
 import { InboxList } from './components/InboxList';
 import { KindChips } from './components/KindChips';
 import { SelectionFooter } from './components/SelectionFooter';
-import { useInboxSelection } from './useInboxSelection';
+import { useInboxSelection } from './hooks/useInboxSelection';
 
 /** The filters are route parameters, so that opening the screen from the dashboard resets them. */
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { createErrorResponse, TIMEOUT_FAILURE } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { ApplyLeaveScreen } from './ApplyLeaveScreen';

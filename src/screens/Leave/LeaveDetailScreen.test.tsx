@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import { createFlowInboxItem } from '@/screens/shared/testing/listFactories';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
+import { createFlowInboxItem } from '@/testing/listFactories';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { LeaveDetailScreen } from './LeaveDetailScreen';

@@ -5,7 +5,7 @@ import { Skeleton, SkeletonGroup } from '@/components/primitives/Skeleton';
 import { useLeaveCache, useLeaveRequest, useLeaveRequestCalendar } from '@/hooks/leave';
 import type { StackScreenProps } from '@/navigation/routes';
 import { DecisionFooter } from '@/screens/shared/DecisionFooter';
-import { useOpenNextInboxItem } from '@/screens/shared/useOpenNextInboxItem';
+import { useOpenNextInboxItem } from '@/screens/shared/hooks/useOpenNextInboxItem';
 import { isNotFoundError } from '@/services/ApiError';
 import { decideLeaveRequest } from '@/services/leave';
 

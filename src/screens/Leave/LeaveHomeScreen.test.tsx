@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import { createLeaveSummary } from '@/screens/shared/testing/listFactories';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
+import { createLeaveSummary } from '@/testing/listFactories';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { LeaveHomeScreen } from './LeaveHomeScreen';

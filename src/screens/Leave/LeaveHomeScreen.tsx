@@ -10,8 +10,7 @@ import { ListLayout } from '@/components/layouts/ListLayout';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
 import { useFormatters } from '@/formatting/formatters';
-import { useLeaveOverview } from '@/hooks/leave';
-import { useLeaveList } from '@/hooks/useLeaveList';
+import { useLeaveList, useLeaveOverview } from '@/hooks/leave';
 
 import { BalanceCards } from './components/BalanceCards';
 import { HistoryRow } from './components/HistoryRow';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { TeamCalendarScreen } from './TeamCalendarScreen';

@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import {
-  createFlowSummary,
-  createLeaveSummary,
-  DANIEL,
-} from '@/screens/shared/testing/listFactories';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
+import { createFlowSummary, createLeaveSummary, DANIEL } from '@/testing/listFactories';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { ManagementScreen } from './ManagementScreen';

@@ -9,11 +9,11 @@ import { IconButton } from '@/components/primitives/IconButton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { StackScreenProps } from '@/navigation/routes';
 import { ActiveFilters } from '@/screens/shared/ActiveFilters';
-import { useSearch } from '@/screens/shared/useSearch';
+import { useSearch } from '@/screens/shared/hooks/useSearch';
 
 import { TeamRequestList } from './components/TeamRequestList';
-import { useKindFilter } from './useKindFilter';
-import { useTeamRequests, type ManagementTab } from './useTeamRequests';
+import { useKindFilter } from './hooks/useKindFilter';
+import { useTeamRequests, type ManagementTab } from './hooks/useTeamRequests';
 
 const TABS = ['pending', 'completed'] as const;
 

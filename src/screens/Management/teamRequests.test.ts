@@ -1,4 +1,4 @@
-import { createFlowSummary, createLeaveSummary } from '@/screens/shared/testing/listFactories';
+import { createFlowSummary, createLeaveSummary } from '@/testing/listFactories';
 
 import { mergeTeamRequests } from './teamRequests';
 

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl, typeSearchText } from '@/screens/shared/testing/interactions';
-import { createFlowSummary, createFormSummary, MAYA } from '@/screens/shared/testing/listFactories';
 import { loadDrafts, saveDraft, useDraftsStore } from '@/stores/drafts';
 import { createPage } from '@/testing/fakeApi';
+import { pressControl, typeSearchText } from '@/testing/interactions';
+import { createFlowSummary, createFormSummary, MAYA } from '@/testing/listFactories';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { MyFlowsScreen } from './MyFlowsScreen';

@@ -8,14 +8,14 @@ import { IconButton } from '@/components/primitives/IconButton';
 import { useFormatters } from '@/formatting/formatters';
 import type { TabScreenProps } from '@/navigation/routes';
 import { ActiveFilters } from '@/screens/shared/ActiveFilters';
+import { useFormFilter } from '@/screens/shared/hooks/useFormFilter';
+import { useSearch } from '@/screens/shared/hooks/useSearch';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
 import { UnreadableDraftsBanner } from '@/screens/shared/UnreadableDraftsBanner';
-import { useFormFilter } from '@/screens/shared/useFormFilter';
-import { useSearch } from '@/screens/shared/useSearch';
 
 import { MyFlowsEmptyMessage } from './components/MyFlowsEmptyMessage';
 import { MyFlowsList } from './components/MyFlowsList';
-import { useMyFlows } from './useMyFlows';
+import { useMyFlows } from './hooks/useMyFlows';
 
 const TABS = ['draft', 'pending', 'completed', 'rejected'] as const;
 

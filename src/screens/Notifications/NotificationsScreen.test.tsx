@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
-import { getTimestampDaysAgo } from '@/screens/shared/testing/listFactories';
 import { createNotification } from '@/testing/factories';
 import { createPage } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
+import { getTimestampDaysAgo } from '@/testing/listFactories';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { NotificationsScreen } from './NotificationsScreen';

@@ -1,11 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '@/platform/testing/fakeAdapters';
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { useDraftsStore } from '@/stores/drafts';
 import { useSessionStore } from '@/stores/session';
 import { createProfile } from '@/testing/factories';
 import { NETWORK_FAILURE } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import { renderScreen } from '@/testing/renderScreen';
 

@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { useSessionStore } from '@/stores/session';
 import { NETWORK_FAILURE } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 

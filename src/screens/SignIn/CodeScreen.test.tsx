@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { getDeviceSecret } from '@/session/storage';
 import { getSessionToken } from '@/stores/session';
 import { createProfile } from '@/testing/factories';
 import { createErrorResponse } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { CodeScreen } from './CodeScreen';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { createErrorResponse } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';

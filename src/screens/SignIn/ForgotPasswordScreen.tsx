@@ -12,8 +12,8 @@ import { ErrorBanner } from '@/screens/shared/ErrorBanner';
 
 import { AuthHeading } from './components/AuthHeading';
 import { EmailInput } from './components/EmailInput';
-import { useTextField } from './components/useTextField';
 import { emailSchema } from './credentialSchemas';
+import { useTextField } from './hooks/useTextField';
 
 export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'ForgotPassword'>) {
   const { t } = useTranslation('account');

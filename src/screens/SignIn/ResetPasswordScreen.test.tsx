@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { getSessionToken } from '@/stores/session';
 import { createProfile } from '@/testing/factories';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { ResetPasswordScreen } from './ResetPasswordScreen';

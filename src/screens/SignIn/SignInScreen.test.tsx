@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@/screens/shared/testing/interactions';
 import { setDeviceSecret } from '@/session/storage';
 import { getSessionToken, useSessionStore } from '@/stores/session';
 import { createProfile } from '@/testing/factories';
 import { createErrorResponse, NETWORK_FAILURE, neverRespond } from '@/testing/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { SignInScreen } from './SignInScreen';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, typeSearchText } from '@/screens/shared/testing/interactions';
-import { createFormSummary } from '@/screens/shared/testing/listFactories';
+import { pressControl, typeSearchText } from '@/testing/interactions';
+import { createFormSummary } from '@/testing/listFactories';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { StartFlowScreen } from './StartFlowScreen';

@@ -7,7 +7,7 @@ import { PagedList } from '@/components/composites/PagedList';
 import { SearchInput } from '@/components/composites/SearchInput';
 import { ListLayout } from '@/components/layouts/ListLayout';
 import { matchesSearch } from '@/formatting/search';
-import { useFormList } from '@/hooks/useFormList';
+import { useFormList } from '@/hooks/forms';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
 
 import { FormRow } from './components/FormRow';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { Typography } from '@/components/primitives/Typography';
 import { useFormatters } from '@/formatting/formatters';
-import type { AttachmentFile } from '@/services/attachmentDownloads';
+import type { AttachmentFile } from '@/services/attachments';
 
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 

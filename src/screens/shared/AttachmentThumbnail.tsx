@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/primitives/Icon';
 import { IconTile } from '@/components/primitives/IconTile';
-import { useAttachmentUri } from '@/hooks/useAttachmentUri';
-import { isImage, isPdf, type AttachmentFile } from '@/services/attachmentDownloads';
+import { useAttachmentUri } from '@/hooks/attachments';
+import { isImage, isPdf, type AttachmentFile } from '@/services/attachments';
 import type { Tone } from '@/theme/colors';
 
 const SPREADSHEET_TYPE_PATTERN = /spreadsheet|excel/;

@@ -8,7 +8,7 @@ import { FooterActions } from '@/components/layouts/FooterActions';
 import { Button, type ButtonVariant } from '@/components/primitives/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import type { useRequestAction } from './useRequestAction';
+import type { useRequestAction } from './hooks/useRequestAction';
 
 const MAX_COMMENT_LENGTH = 2000;
 

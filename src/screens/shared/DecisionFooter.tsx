@@ -7,7 +7,7 @@ import { Button } from '@/components/primitives/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CommentSheet } from './CommentSheet';
-import { useRequestAction } from './useRequestAction';
+import { useRequestAction } from './hooks/useRequestAction';
 
 export type Decision = 'approve' | 'decline';
 

@@ -6,11 +6,11 @@ import { useFormatters } from '@/formatting/formatters';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { FlowSummary } from '@/services/generated';
 
+import { useRequestHeadlines } from './hooks/useRequestHeadlines';
+import { useWaitingCaption } from './hooks/useWaitingCaption';
 import { RequestCard } from './RequestCard';
 import { STATUS_TONES } from './statuses';
 import { StepProgress } from './StepProgress';
-import { useRequestHeadlines } from './useRequestHeadlines';
-import { useWaitingCaption } from './useWaitingCaption';
 
 function useFlowFooter(flow: FlowSummary): { personName: string; caption: string } {
   const { t } = useTranslation('lists');

@@ -10,8 +10,8 @@ import { Sheet, type SheetProps } from '@/components/composites/Sheet';
 import { Avatar } from '@/components/primitives/Avatar';
 import { Skeleton, SkeletonGroup } from '@/components/primitives/Skeleton';
 import { Typography } from '@/components/primitives/Typography';
-import { useColleagues } from '@/hooks/useColleagues';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useColleagues } from '@/hooks/users';
 import type { UserSummary } from '@/services/generated';
 
 interface PersonListProps {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/composites/Banner';
+import { useLoadDrafts } from '@/hooks/drafts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useLoadDrafts } from '@/hooks/useDrafts';
 import { deleteUnreadableDrafts, useDraftsStore } from '@/stores/drafts';
 
 /** Explains why a draft is missing from the list: its entry on the device is corrupt. */

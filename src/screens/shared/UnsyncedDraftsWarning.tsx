@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/composites/Banner';
-import { useLocalDrafts } from '@/hooks/useDrafts';
+import { useLocalDrafts } from '@/hooks/drafts';
 
 /** Says how many drafts a sign-out would lose. Renders nothing if the server has them all. */
 export function UnsyncedDraftsWarning() {

@@ -1,6 +1,6 @@
 import type { FileStore } from '@/platform/fileStore';
 import { isNotFoundError } from '@/services/ApiError';
-import { fetchFlow } from '@/services/flowDetail';
+import { fetchFlow } from '@/services/flows';
 import type { FlowDetail } from '@/services/generated';
 
 import { deleteDraft, loadDrafts, saveDraft, useDraftsStore, type Draft } from '.';

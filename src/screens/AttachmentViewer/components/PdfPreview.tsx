@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import viewerPage from '@/assets/generated/pdfViewer.html';
 import { QueryFallback } from '@/components/composites/QueryFallback';
-import { LOCAL_FILE_QUERY_OPTIONS } from '@/hooks/useAttachmentUri';
+import { LOCAL_FILE_QUERY_OPTIONS } from '@/hooks/attachments';
 import type { FileStore } from '@/platform/fileStore';
 import { usePlatform } from '@/platform/PlatformProvider';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { useZoom } from '../useZoom';
+import { useZoom } from '../hooks/useZoom';
 
 interface ZoomableImageProps {
   uri: string;

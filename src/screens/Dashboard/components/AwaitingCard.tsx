@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SummaryCard } from '@/components/composites/SummaryCard';
 import { countDaysSince } from '@/formatting/dates';
 import { useFormatters } from '@/formatting/formatters';
-import { useOpenInboxItem } from '@/screens/shared/useOpenNextInboxItem';
+import { useOpenInboxItem } from '@/screens/shared/hooks/useOpenNextInboxItem';
 import type { Dashboard } from '@/services/generated';
 
 export function AwaitingCard({ dashboard }: { dashboard: Dashboard }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/composites/ConfirmationSheet';
-import { useFlowCache } from '@/hooks/useFlow';
-import { useRequestAction } from '@/screens/shared/useRequestAction';
-import { cancelFlow } from '@/services/flowDetail';
+import { useFlowCache } from '@/hooks/flows';
+import { useRequestAction } from '@/screens/shared/hooks/useRequestAction';
+import { cancelFlow } from '@/services/flows';
 
 interface CancelSheetProps {
   flowId: string;

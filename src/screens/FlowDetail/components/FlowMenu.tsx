@@ -7,8 +7,8 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { FlowDetail } from '@/services/generated';
 
-import { useCopyFlow } from '../useCopyFlow';
-import { useSendReminder } from '../useSendReminder';
+import { useCopyFlow } from '../hooks/useCopyFlow';
+import { useSendReminder } from '../hooks/useSendReminder';
 import { CancelSheet } from './CancelSheet';
 import { ReassignSheets } from './ReassignSheets';
 

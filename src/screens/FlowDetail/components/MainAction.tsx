@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/composites/Banner';
 import { FooterActions } from '@/components/layouts/FooterActions';
 import { Button } from '@/components/primitives/Button';
-import { useFlowCache } from '@/hooks/useFlow';
+import { useFlowCache } from '@/hooks/flows';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { DecisionFooter } from '@/screens/shared/DecisionFooter';
-import { decideStep } from '@/services/flowDetail';
+import { decideStep } from '@/services/flows';
 import type { FlowDetail } from '@/services/generated';
 
-import { useCopyFlow } from '../useCopyFlow';
-import { useExportPdf } from '../useExportPdf';
+import { useCopyFlow } from '../hooks/useCopyFlow';
+import { useExportPdf } from '../hooks/useExportPdf';
 
 function ExportAction({ flow }: { flow: FlowDetail }) {
   const { t } = useTranslation('flowDetail');

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFlowCache } from '@/hooks/useFlow';
+import { useFlowCache } from '@/hooks/flows';
 import { CommentSheet } from '@/screens/shared/CommentSheet';
+import { useRequestAction } from '@/screens/shared/hooks/useRequestAction';
 import { PersonPickerSheet } from '@/screens/shared/PersonPickerSheet';
-import { useRequestAction } from '@/screens/shared/useRequestAction';
-import { reassignStep, type StepReference } from '@/services/flowDetail';
+import { reassignStep, type StepReference } from '@/services/flows';
 import type { UserSummary } from '@/services/generated';
 
 interface ReassignProps {

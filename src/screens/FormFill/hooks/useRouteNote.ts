@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { FormValues } from '@/forms/fields';
 import { getAmounts } from '@/forms/values';
+import { useRoutePreview } from '@/hooks/forms';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useRoutePreview } from '@/hooks/useFormFill';
 import type { FormDetail } from '@/services/generated';
 
 // A chain can have 20 steps, and the note is in the pinned footer.

@@ -6,12 +6,12 @@ import { Keyboard } from 'react-native';
 
 import { invalidateKeys } from '@/cache/invalidation';
 import { showToast } from '@/components/composites/Toast';
+import { useFlowCache } from '@/hooks/flows';
 import { queryKeys } from '@/hooks/queryKeys';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFlowCache } from '@/hooks/useFlow';
 import { hasErrorCode, isTransientError } from '@/services/ApiError';
 import { submitDraft } from '@/services/drafts';
-import { fetchFlow } from '@/services/flowDetail';
+import { fetchFlow } from '@/services/flows';
 import type { FlowDetail, FormDetail } from '@/services/generated';
 import type { DraftWriter } from '@/stores/drafts/DraftWriter';
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { IconTile } from '@/components/primitives/IconTile';
 import { Typography } from '@/components/primitives/Typography';
-import type { ApprovalResult } from '@/hooks/useBulkApproval';
+import type { ApprovalResult } from '@/hooks/inbox';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isTransientError } from '@/services/ApiError';
 import type { InboxItem } from '@/services/inbox';
 
-import { useInboxHeadline } from '../useInboxHeadline';
+import { useInboxHeadline } from '../hooks/useInboxHeadline';
 
 interface ApprovalRowProps {
   item: InboxItem;

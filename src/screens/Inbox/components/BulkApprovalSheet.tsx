@@ -6,7 +6,7 @@ import { Sheet } from '@/components/composites/Sheet';
 import { FooterActions } from '@/components/layouts/FooterActions';
 import { Button } from '@/components/primitives/Button';
 import { useAnnouncement } from '@/components/primitives/useAnnouncement';
-import { useBulkApproval } from '@/hooks/useBulkApproval';
+import { useBulkApproval } from '@/hooks/inbox';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { InboxItem } from '@/services/inbox';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/primitives/IconButton';
 
-import type { InboxSelection } from '../useInboxSelection';
+import type { InboxSelection } from '../hooks/useInboxSelection';
 
 interface InboxHeaderActionProps {
   selection: InboxSelection;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
-import { useDashboard } from '@/hooks/useDashboard';
-import type { useInbox } from '@/hooks/useInbox';
+import { useDashboard } from '@/hooks/dashboard';
+import type { useInbox } from '@/hooks/inbox';
+import { useOpenInboxItem } from '@/screens/shared/hooks/useOpenNextInboxItem';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
-import { useOpenInboxItem } from '@/screens/shared/useOpenNextInboxItem';
 import type { InboxFilters, InboxItem } from '@/services/inbox';
 
-import type { InboxSelection } from '../useInboxSelection';
+import type { InboxSelection } from '../hooks/useInboxSelection';
 import { InboxRow } from './InboxRow';
 
 interface InboxListProps {

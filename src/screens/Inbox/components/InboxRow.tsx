@@ -6,7 +6,7 @@ import { useFormatters } from '@/formatting/formatters';
 import { RequestCard } from '@/screens/shared/RequestCard';
 import type { InboxItem } from '@/services/inbox';
 
-import { useInboxHeadline } from '../useInboxHeadline';
+import { useInboxHeadline } from '../hooks/useInboxHeadline';
 
 const OVERDUE_DAY_COUNT = 2;
 

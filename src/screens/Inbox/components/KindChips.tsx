@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/composites/ChipGroup';
 import { useFormatters } from '@/formatting/formatters';
-import { useDashboard } from '@/hooks/useDashboard';
+import { useDashboard } from '@/hooks/dashboard';
 import type { InboxKind } from '@/services/generated';
 
 interface KindChipsProps {

@@ -6,7 +6,7 @@ import { Button } from '@/components/primitives/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { InboxItem } from '@/services/inbox';
 
-import type { InboxSelection } from '../useInboxSelection';
+import type { InboxSelection } from '../hooks/useInboxSelection';
 import { BulkApprovalSheet } from './BulkApprovalSheet';
 
 interface SelectionFooterProps {

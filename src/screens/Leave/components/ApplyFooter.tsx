@@ -7,8 +7,8 @@ import { FooterActions } from '@/components/layouts/FooterActions';
 import { Button } from '@/components/primitives/Button';
 import { Typography } from '@/components/primitives/Typography';
 import { useFormatters } from '@/formatting/formatters';
+import { useUploadStatus } from '@/hooks/uploads';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useUploadStatus } from '@/hooks/useUploads';
 
 import type { LeaveForm } from '../hooks/useLeaveForm';
 import type { LeaveSubmissionState } from '../hooks/useLeaveSubmission';

@@ -8,7 +8,7 @@ import { useFormatters } from '@/formatting/formatters';
 import { useLeaveCache } from '@/hooks/leave';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { CommentSheet } from '@/screens/shared/CommentSheet';
-import { useRequestAction } from '@/screens/shared/useRequestAction';
+import { useRequestAction } from '@/screens/shared/hooks/useRequestAction';
 import type { LeaveRequestDetail } from '@/services/generated';
 import { cancelLeaveRequest, cancelWithdrawal, requestWithdrawal } from '@/services/leave';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useDelegateOffer, useLeavePreview } from '@/hooks/leave';
+import { useLeaveUploads } from '@/hooks/uploads';
 import { useToday } from '@/hooks/useToday';
-import { useLeaveUploads } from '@/hooks/useUploads';
 import type { BalanceSummary, DateRange, UserSummary } from '@/services/generated';
 
 /** What the user entered. A null choice falls back to its preset. */

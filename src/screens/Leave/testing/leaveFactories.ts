@@ -1,4 +1,4 @@
-import { createLeaveSummary } from '@/screens/shared/testing/listFactories';
+import { createLeaveSummary } from '@/testing/listFactories';
 
 export const SOFIA = { id: 'user-sofia', name: 'Sofia Lind' };
 export const LENA = { id: 'user-lena', name: 'Lena Weber' };

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRequestHeadlines } from '@/screens/shared/hooks/useRequestHeadlines';
+import { useWaitingCaption } from '@/screens/shared/hooks/useWaitingCaption';
 import { RequestCard } from '@/screens/shared/RequestCard';
 import { STATUS_TONES } from '@/screens/shared/statuses';
-import { useRequestHeadlines } from '@/screens/shared/useRequestHeadlines';
-import { useWaitingCaption } from '@/screens/shared/useWaitingCaption';
 import type { LeaveRequestSummary } from '@/services/generated';
 
 export const TeamLeaveRow = memo(function TeamLeaveRow({

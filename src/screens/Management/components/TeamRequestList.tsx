@@ -7,8 +7,8 @@ import type { PagedQueryState } from '@/components/composites/queryState';
 import { FlowRow } from '@/screens/shared/FlowRow';
 import { NoResultsMessage } from '@/screens/shared/NoResultsMessage';
 
+import type { ManagementTab } from '../hooks/useTeamRequests';
 import { isFlow, type TeamRequest } from '../teamRequests';
-import type { ManagementTab } from '../useTeamRequests';
 import { TeamLeaveRow } from './TeamLeaveRow';
 
 interface TeamRequestListProps {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/composites/Banner';
 import { ConfirmationSheet } from '@/components/composites/ConfirmationSheet';
 import { showToast } from '@/components/composites/Toast';
-import { useDeleteDraft } from '@/hooks/useDrafts';
+import { useDeleteDraft } from '@/hooks/drafts';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import type { MyFlowsItem } from '../useMyFlows';
+import type { MyFlowsItem } from '../hooks/useMyFlows';
 
 interface DeleteDraftSheetProps {
   draft: MyFlowsItem;

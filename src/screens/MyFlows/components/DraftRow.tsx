@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/primitives/IconButton';
 import { useFormatters } from '@/formatting/formatters';
+import { useRequestHeadlines } from '@/screens/shared/hooks/useRequestHeadlines';
 import { RequestCard } from '@/screens/shared/RequestCard';
-import { useRequestHeadlines } from '@/screens/shared/useRequestHeadlines';
 
-import type { MyFlowsItem } from '../useMyFlows';
+import type { MyFlowsItem } from '../hooks/useMyFlows';
 
 interface DraftRowProps {
   draft: MyFlowsItem;

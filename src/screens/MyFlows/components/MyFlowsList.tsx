@@ -4,7 +4,7 @@ import { PagedList } from '@/components/composites/PagedList';
 import type { PagedQueryState } from '@/components/composites/queryState';
 import { FlowRow } from '@/screens/shared/FlowRow';
 
-import type { MyFlowsItem } from '../useMyFlows';
+import type { MyFlowsItem } from '../hooks/useMyFlows';
 import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { DraftRow } from './DraftRow';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/composites/Toast';
-import { useUpdateProfile } from '@/hooks/profile';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUpdateProfile } from '@/hooks/users';
 
 import { SwitchRow } from './SwitchRow';
 

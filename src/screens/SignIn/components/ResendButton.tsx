@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/primitives/Button';
 import { Typography } from '@/components/primitives/Typography';
 
-import { useCountdown } from './useCountdown';
+import { useCountdown } from '../hooks/useCountdown';
 
 const RESEND_DELAY_SECONDS = 60;
 

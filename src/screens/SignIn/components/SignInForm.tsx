@@ -10,8 +10,8 @@ import { ErrorBanner } from '@/screens/shared/ErrorBanner';
 import { PasswordInput } from '@/screens/shared/PasswordInput';
 
 import { credentialsSchema } from '../credentialSchemas';
+import { useTextField } from '../hooks/useTextField';
 import { EmailInput } from './EmailInput';
-import { useTextField } from './useTextField';
 
 export function SignInForm() {
   const { t } = useTranslation('account');

@@ -1,7 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { Profile } from '@/services/generated';
-import { fetchProfile, updateProfile } from '@/services/users';
+import { fetchProfile, searchColleagues, updateProfile } from '@/services/users';
 import { updateSession } from '@/stores/session';
 
 import { queryKeys } from './queryKeys';
@@ -21,4 +21,14 @@ export function useProfileQuery() {
 
 export function useUpdateProfile() {
   return useMutation({ mutationFn: updateProfile, onSuccess: storeProfile });
+}
+
+/** The first page of colleagues that match `searchText`. */
+export function useColleagues(searchText: string) {
+  return useQuery({
+    queryKey: queryKeys.people(searchText),
+    queryFn: () => searchColleagues(searchText),
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { usePlatform } from '@/platform/PlatformProvider';
-import { getAttachmentUri, type AttachmentFile } from '@/services/attachmentDownloads';
+import { getAttachmentUri, type AttachmentFile } from '@/services/attachments';
 
 /** Options for a query that reads the device's files: it runs offline and is never persisted. */
 export const LOCAL_FILE_QUERY_OPTIONS = {

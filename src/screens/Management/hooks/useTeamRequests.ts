@@ -1,9 +1,9 @@
 import type { PagedQueryState } from '@/components/composites/queryState';
-import { useLeaveList } from '@/hooks/useLeaveList';
-import { useFlowList } from '@/hooks/useFlowList';
+import { useFlowList } from '@/hooks/flows';
+import { useLeaveList } from '@/hooks/leave';
 import type { InboxKind } from '@/services/generated';
 
-import { mergeTeamRequests } from './teamRequests';
+import { mergeTeamRequests } from '../teamRequests';
 
 export type ManagementTab = 'pending' | 'completed';
 

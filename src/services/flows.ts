@@ -1,5 +1,21 @@
 import { apiClient } from './client';
-import type { FlowDetail, ReassignStepRequest, StepDecisionRequest } from './generated';
+import type {
+  FlowDetail,
+  ListFlowsData,
+  ListFlowsResponse,
+  ReassignStepRequest,
+  StepDecisionRequest,
+} from './generated';
+
+export type FlowFilters = Omit<NonNullable<ListFlowsData['query']>, 'cursor' | 'limit'>;
+
+export async function fetchFlowPage(filters: FlowFilters, cursor?: string) {
+  return (
+    await apiClient.get<ListFlowsResponse>('/flows', {
+      params: { ...filters, cursor },
+    })
+  ).data;
+}
 
 export interface StepReference {
   flowId: string;

@@ -2,7 +2,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { applyPan, applyScale, NO_ZOOM } from './zoom';
+import { applyPan, applyScale, NO_ZOOM } from '../zoom';
 
 const DOUBLE_TAP_SCALE = 3;
 // Leaves the left edge to the swipe that navigates back on iOS.

@@ -1,8 +1,8 @@
 import { matchesSearch } from '@/formatting/search';
-import { useLocalDrafts } from '@/hooks/useDrafts';
-import { useFlowList } from '@/hooks/useFlowList';
+import { useLocalDrafts } from '@/hooks/drafts';
+import { useFlowList } from '@/hooks/flows';
 import type { MyFlowsStatus } from '@/navigation/routes';
-import type { FlowFilters } from '@/services/flowLists';
+import type { FlowFilters } from '@/services/flows';
 import type { FlowStatus, FlowSummary } from '@/services/generated';
 import type { Draft } from '@/stores/drafts';
 

@@ -2,11 +2,20 @@ import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-q
 
 import { invalidateKeys } from '@/cache/invalidation';
 import { isTransientError } from '@/services/ApiError';
-import { decideStep } from '@/services/flowDetail';
-import type { InboxItem } from '@/services/inbox';
+import { decideStep } from '@/services/flows';
+import { fetchInboxPage, type InboxFilters, type InboxItem } from '@/services/inbox';
 import { decideLeaveRequest } from '@/services/leave';
 
 import { queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useInbox(filters: InboxFilters) {
+  return usePagedQuery({
+    queryKey: queryKeys.inboxList(filters),
+    fetchPage: (cursor) => fetchInboxPage({ ...filters, cursor }),
+    meta: { persist: !filters.searchText },
+  });
+}
 
 export type ApprovalResult = { isApproved: true } | { isApproved: false; error: unknown };
 

@@ -1,10 +1,20 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { invalidateFlow } from '@/cache/invalidation';
-import { fetchFlow } from '@/services/flowDetail';
+import { fetchFlow, fetchFlowPage, type FlowFilters } from '@/services/flows';
 import type { FlowDetail } from '@/services/generated';
 
 import { queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useFlowList(filters: FlowFilters, { enabled = true } = {}) {
+  return usePagedQuery({
+    queryKey: queryKeys.flowList(filters),
+    fetchPage: (cursor) => fetchFlowPage(filters, cursor),
+    meta: { persist: !filters.searchText },
+    enabled,
+  });
+}
 
 export function useFlow(flowId: string) {
   return useQuery({ queryKey: queryKeys.flow(flowId), queryFn: () => fetchFlow(flowId) });

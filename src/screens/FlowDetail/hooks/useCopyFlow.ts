@@ -4,9 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { showToast } from '@/components/composites/Toast';
+import { useFlowCache } from '@/hooks/flows';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFlowCache } from '@/hooks/useFlow';
-import { copyFlow } from '@/services/flowDetail';
+import { copyFlow } from '@/services/flows';
 
 /** Creates a draft from the flow, and opens it. */
 export function useCopyFlow(flowId: string) {

@@ -1,4 +1,4 @@
-import { useRequestHeadlines } from '@/screens/shared/useRequestHeadlines';
+import { useRequestHeadlines } from '@/screens/shared/hooks/useRequestHeadlines';
 import type { InboxItem } from '@/services/inbox';
 
 export function useInboxHeadline(item: InboxItem) {

@@ -4,12 +4,12 @@ import { Button } from '@/components/primitives/Button';
 import { createPage, NETWORK_FAILURE } from '@/testing/fakeApi';
 import { renderScreen } from '@/testing/renderScreen';
 
-import { pressControl } from './testing/interactions';
+import { pressControl } from '../../../testing/interactions';
 import {
   createFlowInboxItem,
   createLeaveInboxItem,
   getTimestampDaysAgo,
-} from './testing/listFactories';
+} from '../../../testing/listFactories';
 import { useOpenInboxItem, useOpenNextInboxItem } from './useOpenNextInboxItem';
 
 const olderItem = createFlowInboxItem({ id: 'flow-older' }, getTimestampDaysAgo(5));

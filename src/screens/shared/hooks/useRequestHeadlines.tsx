@@ -4,8 +4,8 @@ import { IconTile } from '@/components/primitives/IconTile';
 import { useFormatters } from '@/formatting/formatters';
 import type { FlowSummary, LeaveRequestSummary } from '@/services/generated';
 
-import { FormIcon } from './FormIcon';
-import type { RequestHeadline } from './RequestCard';
+import { FormIcon } from '../FormIcon';
+import type { RequestHeadline } from '../RequestCard';
 
 type FlowHeadlineSource = Pick<FlowSummary, 'formIcon' | 'formName' | 'title' | 'totalAmount'> & {
   number?: number | null;

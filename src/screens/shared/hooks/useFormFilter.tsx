@@ -5,9 +5,9 @@ import { ChoiceSheet } from '@/components/composites/ChoiceSheet';
 import { QueryFallback } from '@/components/composites/QueryFallback';
 import { IconButton } from '@/components/primitives/IconButton';
 import { IconTile } from '@/components/primitives/IconTile';
-import { useFormList } from '@/hooks/useFormList';
+import { useFormList } from '@/hooks/forms';
 
-import { FormIcon } from './FormIcon';
+import { FormIcon } from '../FormIcon';
 
 /** Returns the parts of a filter by form: its button, its sheet and its entry for ActiveFilters. */
 export function useFormFilter(

@@ -4,7 +4,7 @@ import { createLocalFile } from '@/platform/testing/fakeAdapters';
 import { NETWORK_FAILURE } from '@/testing/fakeApi';
 import { createTestEnvironment } from '@/testing/renderScreen';
 
-import { useLeaveUploads } from './useUploads';
+import { useLeaveUploads } from './uploads';
 
 async function uploadLeaveFile(routes = {}) {
   const environment = createTestEnvironment({ routes: { 'POST /attachments': {}, ...routes } });

@@ -6,7 +6,7 @@ import { createProfile } from '@/testing/factories';
 import { NETWORK_FAILURE } from '@/testing/fakeApi';
 import { createTestEnvironment } from '@/testing/renderScreen';
 
-import { useDeleteDraft, useLocalDrafts } from './useDrafts';
+import { useDeleteDraft, useLocalDrafts } from './drafts';
 
 const USER_ID = createProfile().id;
 

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,6 +7,7 @@ import { usePlatform } from '@/platform/PlatformProvider';
 import { hasErrorCode, isNotFoundError } from '@/services/ApiError';
 import { deleteServerDraft } from '@/services/drafts';
 import { deleteDraft, loadDrafts, useDraftsStore, type Draft } from '@/stores/drafts';
+import { openDraft } from '@/stores/drafts/opening';
 
 import { queryKeys } from './queryKeys';
 import { useCurrentUser } from './useCurrentUser';
@@ -52,5 +53,20 @@ export function useDeleteDraft() {
       queryClient.removeQueries({ queryKey: queryKeys.flow(draftId) });
       return invalidateKeys(queryClient, [queryKeys.flowLists]);
     },
+  });
+}
+
+/** Reads a draft once for the life of the caller. From then on the form holds its values. */
+export function useOpenedDraft(draftId: string, isNew: boolean) {
+  const userId = useCurrentUser().id;
+  const { fileStore } = usePlatform();
+  return useQuery({
+    queryKey: queryKeys.openedDraft(draftId),
+    queryFn: () =>
+      openDraft({ userId, draftId, isNew, isOnline: onlineManager.isOnline(), fileStore }),
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+    meta: { persist: false },
   });
 }

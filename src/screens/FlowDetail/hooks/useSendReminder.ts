@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/composites/Toast';
+import { useFlowCache } from '@/hooks/flows';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFlowCache } from '@/hooks/useFlow';
-import { sendReminder } from '@/services/flowDetail';
+import { sendReminder } from '@/services/flows';
 
 export function useSendReminder(flowId: string) {
   const { t } = useTranslation('flowDetail');
