@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
 from dateutil.rrule import rrulestr
 from icalendar import Calendar, Event, vRecur
@@ -15,7 +16,7 @@ MAX_EVENT_DAY_COUNT = 366
 TIME_RULE_PARTS = ("BYHOUR", "BYMINUTE", "BYSECOND")
 
 
-def read_calendar_table(content: bytes, year: int) -> Table:
+def read_calendar_table(content: bytes, year: int, time_zone: ZoneInfo) -> Table:
     """Return one row per day. A row's number is the position of its event in the file."""
     try:
         # Bytes, because from_ical treats a one-line string as a file path.
@@ -27,13 +28,15 @@ def read_calendar_table(content: bytes, year: int) -> Table:
     if not events:
         raise UnreadableFileError(UNREADABLE_MESSAGE)
     replaced_occurrences = {
-        (event.uid, _to_date(event.decoded("RECURRENCE-ID"))) for event in events if "RECURRENCE-ID" in event
+        (event.uid, _to_date(event.decoded("RECURRENCE-ID"), time_zone))
+        for event in events
+        if "RECURRENCE-ID" in event
     }
     rows: list[Row] = []
     for event_number, event in enumerate(events, start=1):
         name = clean_text(str(event.get("SUMMARY", "")))
         try:
-            days = sorted(set(_list_event_days(event, year, replaced_occurrences)))
+            days = sorted(set(_list_event_days(event, year, time_zone, replaced_occurrences)))
         except (ValueError, TypeError, OverflowError) as error:
             raise UnreadableFileError(
                 f"Event {event_number} (“{name}”) has a date or repeat rule that cannot be read."
@@ -46,30 +49,39 @@ def read_calendar_table(content: bytes, year: int) -> Table:
     return Table(rows=rows)
 
 
-def _to_date(value: date) -> date:
-    return value.date() if isinstance(value, datetime) else value
+def _to_local_time(value: date, time_zone: ZoneInfo) -> datetime:
+    """A UTC time says nothing about the local day, so it is converted. Any other value is local already."""
+    if not isinstance(value, datetime):
+        return datetime.combine(value, time.min)
+    return value.astimezone(time_zone) if value.tzname() == "UTC" else value
 
 
-def _list_event_days(event: Event, year: int, replaced_occurrences: set[tuple[str, date]]) -> Iterator[date]:
+def _to_date(value: date, time_zone: ZoneInfo) -> date:
+    return _to_local_time(value, time_zone).date()
+
+
+def _list_event_days(
+    event: Event, year: int, time_zone: ZoneInfo, replaced_occurrences: set[tuple[str, date]]
+) -> Iterator[date]:
     if event.get("STATUS") == "CANCELLED":
         return
-    first_day = _to_date(event.start)
-    starts = {first_day, *(_to_date(start) for start, _ in event.rdates)}
+    first_day = _to_date(event.start, time_zone)
+    starts = {first_day, *(_to_date(start, time_zone) for start, _ in event.rdates)}
     for rule in event.rrules:
         starts.update(_expand_rule(rule, first_day, year))
-    starts.difference_update(map(_to_date, event.exdates))
-    day_count = _count_event_days(event)
+    starts.difference_update(_to_date(start, time_zone) for start in event.exdates)
+    day_count = _count_event_days(event, time_zone)
     for start in starts:
         if "RECURRENCE-ID" in event or (event.uid, start) not in replaced_occurrences:
             days = (start + timedelta(days=offset) for offset in range(day_count))
             yield from (day for day in days if day.year == year)
 
 
-def _count_event_days(event: Event) -> int:
-    end = event.end
+def _count_event_days(event: Event, time_zone: ZoneInfo) -> int:
+    end = _to_local_time(event.end, time_zone)
     # DTEND is exclusive, so an event that ends at midnight does not cover that day.
-    ends_during_day = isinstance(end, datetime) and end.time() != time.min
-    day_count = (_to_date(end) - _to_date(event.start)).days + ends_during_day
+    ends_during_day = end.time() != time.min
+    day_count = (end.date() - _to_date(event.start, time_zone)).days + ends_during_day
     return min(max(day_count, 1), MAX_EVENT_DAY_COUNT)
 
 

@@ -5,6 +5,7 @@ from collections.abc import Collection
 from datetime import date, timedelta
 from pathlib import PurePath
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
 from sqlalchemy import delete
@@ -35,7 +36,7 @@ class UploadOptions(BaseModel):
     date_order: DateOrder | None = None
 
 
-def read_file(kind: ImportKind, file_name: str, content: bytes, year: int) -> Table:
+def read_file(kind: ImportKind, file_name: str, content: bytes, year: int, time_zone: ZoneInfo) -> Table:
     if len(content) > MAX_FILE_BYTES:
         raise UnreadableFileError("The file is larger than 20 MB. Split it into parts.")
     extension = PurePath(file_name).suffix.lower()
@@ -44,7 +45,7 @@ def read_file(kind: ImportKind, file_name: str, content: bytes, year: int) -> Ta
     if extension == ".xlsx":
         return read_xlsx_table(content, COLUMNS_BY_KIND[kind])
     if extension == ".ics" and kind is ImportKind.HOLIDAYS:
-        return read_calendar_table(content, year)
+        return read_calendar_table(content, year, time_zone)
     raise UnreadableFileError("This kind of file cannot be imported here. Save it as .xlsx or CSV.")
 
 
@@ -57,7 +58,8 @@ async def stage_import(
     content: bytes,
     options: UploadOptions,
 ) -> UUID:
-    table = await asyncio.to_thread(read_file, kind, file_name, content, options.year)
+    time_zone = ZoneInfo(administrator.organization.time_zone)
+    table = await asyncio.to_thread(read_file, kind, file_name, content, options.year, time_zone)
     upload = Upload(kind=kind, file_name=file_name[-MAX_NAME_LENGTH:], table=table, **options.model_dump())
     staged_import = StagedImport(
         organization_id=administrator.organization_id, upload=upload.model_dump(mode="json")

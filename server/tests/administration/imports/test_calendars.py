@@ -1,12 +1,16 @@
+from zoneinfo import ZoneInfo
+
 import pytest
 
 from countersign.administration.errors import UnreadableFileError
 from countersign.administration.imports.calendars import read_calendar_table
 
+TIME_ZONE = ZoneInfo("Europe/Paris")
+
 
 def read_dates(*events):
     body = "".join(f"BEGIN:VEVENT\nUID:1\nSUMMARY:Day off\n{event}\nEND:VEVENT\n" for event in events)
-    table = read_calendar_table(f"BEGIN:VCALENDAR\n{body}END:VCALENDAR\n".encode(), 2027)
+    table = read_calendar_table(f"BEGIN:VCALENDAR\n{body}END:VCALENDAR\n".encode(), 2027, TIME_ZONE)
     return [row.cells["date"] for row in table.rows]
 
 
@@ -25,6 +29,10 @@ def test_timed_event_keeps_its_local_date():
     event = "DTSTART;TZID=Pacific/Auckland:20270206T000000\nDTEND;TZID=Pacific/Auckland:20270206T235900"
 
     assert read_dates(event) == ["2027-02-06"]
+
+
+def test_utc_event_is_read_in_the_time_zone_of_the_organization():
+    assert read_dates("DTSTART:20270430T220000Z\nDTEND:20270501T220000Z") == ["2027-05-01"]
 
 
 def test_yearly_rule_is_expanded():
@@ -72,4 +80,4 @@ def test_unreadable_event_is_named(event):
 @pytest.mark.parametrize("content", [b"", b"Date,Name\n2027-05-01,May Day"])
 def test_file_that_is_not_a_calendar_is_refused(content):
     with pytest.raises(UnreadableFileError, match="not a readable"):
-        read_calendar_table(content, 2027)
+        read_calendar_table(content, 2027, TIME_ZONE)
