@@ -204,3 +204,10 @@ async def test_field_that_a_step_depends_on_cannot_be_removed(editor, manager):
     await editor.add_step(manager, amount="expenses.amount", threshold="500")
 
     assert "Step 2 depends on" in get_text(await editor.post("/fields/expenses/arrange", action="remove"))
+
+
+async def test_earliest_date_may_be_in_the_previous_century(editor, employee):
+    await editor.post("/fields/born?type=date", label="Date of birth", min="1940-01-01")
+    await editor.post("/publish")
+
+    assert (await editor.get_published_form(employee)).json()["fields"][-1]["min"] == "1940-01-01"

@@ -2,6 +2,7 @@
 
 import re
 import secrets
+from datetime import date
 from decimal import Decimal
 from typing import Annotated, Literal
 
@@ -12,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from countersign.administration.errors import RefusalError
 from countersign.administration.forms.definitions import DraftDefinition, ListAction, apply_list_action
 from countersign.administration.people.queries import resolve_person
-from countersign.administration.values import MAX_NAME_LENGTH, Name, TypedDate, clean_text
+from countersign.administration.values import MAX_NAME_LENGTH, Name, clean_text
 from countersign.core.schemas import NameText
 from countersign.forms.fields import (
     MAX_CHOICE_COUNT,
@@ -77,8 +78,8 @@ class FieldInput(BaseModel):
     label: NameText
     required: bool = False
     choices: str = ""
-    min: TypedDate | None = None
-    max: TypedDate | None = None
+    min: date | None = None
+    max: date | None = None
 
 
 class StepInput(BaseModel):
