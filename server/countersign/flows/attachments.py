@@ -77,12 +77,13 @@ async def copy_values_with_attachments(session: AsyncSession, *, source: Flow, d
     fields = source.version.fields
     values = {key: value for key, value in source.values.items() if not find_attachment_field(fields, key)}
     attachments = await list_linked_attachments(session, OwnerType.FLOW, source.id)
+    attachments_by_id = {str(attachment.id): attachment for attachment in attachments}
     for field in fields:
-        if isinstance(field, FileField | ImageField):
-            copies = [copy_attachment(item, draft) for item in attachments if item.field_key == field.key]
+        source_ids = source.values.get(field.key)
+        if isinstance(field, FileField | ImageField) and isinstance(source_ids, list):
+            copies = [copy_attachment(attachments_by_id[str(source_id)], draft) for source_id in source_ids]
             session.add_all(copies)
-            if copies:
-                values[field.key] = [str(copy.id) for copy in copies]
+            values[field.key] = [str(copy.id) for copy in copies]
     return values
 
 

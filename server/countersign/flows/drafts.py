@@ -66,7 +66,8 @@ async def copy_to_draft(session: AsyncSession, user: User, *, source_id: UUID, d
     draft = await lock_or_create_flow(session, user, draft_id, source.form, source.version)
     if draft.source_flow_id == source.id:
         return draft
-    if draft.status is not FlowStatus.DRAFT or draft.form_id != source.form_id or draft.values:
+    has_content = draft.values or await list_flow_uploads(session, draft)
+    if draft.status is not FlowStatus.DRAFT or draft.form_id != source.form_id or has_content:
         raise InvalidRequestError("id belongs to another flow", fields={"id": "already_used"})
 
     draft.source_flow_id = source.id

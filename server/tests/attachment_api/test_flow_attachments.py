@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from countersign.forms.publishing import publish_form_version
-from tests.attachment_api.api import download, upload_to_flow
+from tests.attachment_api.api import download, upload_file, upload_to_flow
 from tests.attachments.files import PDF, PNG
 from tests.delegations.factories import create_delegation
 from tests.factories import create_organization, create_user, get_auth_headers
@@ -129,3 +129,28 @@ async def test_copy_has_the_files_but_not_the_signature(client, employee, draft_
     [attachment] = copy["attachments"]
     assert copy["values"] == EXPENSE_VALUES | {"receipts": [attachment["id"]]}
     assert (await download(client, employee, attachment["id"])).content == PDF
+
+
+async def test_copy_keeps_the_order_of_the_files(client, session, employee):
+    first_id, second_id = str(uuid4()), str(uuid4())
+    flow = await create_draft(session, employee, receipts=[first_id, second_id])
+    await upload_to_flow(client, employee, flow, id=second_id, name="Page 2.pdf")
+    await upload_to_flow(client, employee, flow, id=first_id, name="Page 1.pdf")
+    await post_action(client, employee, flow, "submit")
+    await post_action(client, employee, flow, "cancel")
+
+    copy = (await post_action(client, employee, flow, "copy", {"id": str(uuid4())})).json()
+
+    names_by_id = {attachment["id"]: attachment["name"] for attachment in copy["attachments"]}
+    assert [names_by_id[copy_id] for copy_id in copy["values"]["receipts"]] == ["Page 1.pdf", "Page 2.pdf"]
+
+
+async def test_copy_cannot_add_files_to_a_draft_that_has_uploads(client, employee, pending_flow):
+    await post_action(client, employee, pending_flow, "cancel")
+    draft_id = uuid4()
+    await put_draft(client, employee, draft_id, pending_flow.form_id, {})
+    await upload_file(client, employee, ownerType="flow", ownerId=draft_id, fieldKey="receipts")
+
+    response = await post_action(client, employee, pending_flow, "copy", {"id": str(draft_id)})
+
+    assert response.json()["fields"] == {"id": "already_used"}
