@@ -37,6 +37,7 @@ async function getRefetchedQueries(...events) {
 it.each([
   ['flow.changed', ['dashboard', 'firstFlow', 'flowList', 'inbox']],
   ['leave.changed', ['balances', 'dashboard', 'inbox']],
+  ['organization.changed', ['balances', 'dashboard', 'flowList', 'formList']],
   ['notification.created', ['unreadCount']],
   ['added.later', []],
 ])('refetches only what %s affects', async (type, expectedNames) => {

@@ -16,6 +16,14 @@ const AFFECTED_KEYS = {
     queryKeys.flowDetails,
     queryKeys.leaveRequests,
   ],
+  // Form definitions are left out, so that a form does not change while someone fills it in.
+  'organization.changed': () => [
+    queryKeys.profile,
+    queryKeys.formList,
+    queryKeys.dashboard,
+    queryKeys.flowLists,
+    queryKeys.leaveSummaries,
+  ],
   'notification.created': () => [queryKeys.notifications],
   'notification.read': () => [queryKeys.notifications],
 } satisfies Record<string, (id: string) => QueryKey[]>;

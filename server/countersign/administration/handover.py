@@ -12,14 +12,14 @@ from countersign.leave.models import LeaveRequest, LeaveStatus
 from countersign.leave.permissions import load_waiting_decider_ids
 from countersign.leave.queries import list_requests_by_ids
 from countersign.notifications.models import NotificationKind
-from countersign.realtime.events import EventType, publish_event
+from countersign.realtime.events import EventType, publish_event, publish_organization_changed
 from countersign.users.models import User
 from countersign.users.queries import lock_organization
 
 
 @asynccontextmanager
 async def change_approvers(session: AsyncSession, administrator: User) -> AsyncIterator[None]:
-    """Run the block with submissions blocked, then notify each new decider of waiting leave.
+    """Run the block with submissions blocked, then publish the change and notify new deciders of leave.
 
     Raise RefusalError if the block takes the last decider from a waiting request.
     """
@@ -27,6 +27,7 @@ async def change_approvers(session: AsyncSession, administrator: User) -> AsyncI
     previous_ids = await load_waiting_decider_ids(session, administrator.organization)
     yield
     await session.flush()
+    await publish_organization_changed(session, administrator.organization_id)
     current_ids = await load_waiting_decider_ids(session, administrator.organization)
     moved_request_ids = [
         request_id

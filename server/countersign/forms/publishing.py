@@ -7,6 +7,7 @@ from countersign.audit.recording import record_audit_entry
 from countersign.core.errors import InvalidRequestError, NotFoundError
 from countersign.forms.models import Form, FormVersion
 from countersign.forms.schemas import FormDefinition
+from countersign.realtime.events import publish_organization_changed
 from countersign.users.models import User
 
 
@@ -34,6 +35,7 @@ async def set_form_active(session: AsyncSession, actor: User, form_id: UUID, *, 
     if form.is_active != is_active:
         form.is_active = is_active
         record_form_audit_entry(session, actor, form, "form.restored" if is_active else "form.retired")
+        await publish_organization_changed(session, form.organization_id)
         await session.flush()
     return form
 
@@ -76,6 +78,7 @@ async def add_form_version(
         FormVersion(form_id=form.id, version=form.version, fields=definition.fields, chain=definition.chain)
     )
     record_form_audit_entry(session, actor, form, "form.published")
+    await publish_organization_changed(session, form.organization_id)
     await session.flush()
 
 

@@ -16,6 +16,7 @@ from countersign.leave.counting import count_days, list_working_dates
 from countersign.leave.models import Holiday, LeaveRequest, LeaveStatus
 from countersign.leave.queries import IS_ACTIVE_IN_RANGE, SELECT_REQUESTS
 from countersign.notifications.models import NotificationKind, NotificationOutcome
+from countersign.realtime.events import publish_organization_changed
 from countersign.users.models import User
 from countersign.users.queries import lock_organization
 
@@ -32,6 +33,7 @@ async def add_holidays(session: AsyncSession, actor: User, holidays: Iterable[tu
         record_holiday_change(session, actor, "holiday.added", day, name)
     if added:
         await recount_requests(session, actor, [day for day, _ in added])
+        await publish_organization_changed(session, actor.organization_id)
     return len(added)
 
 
@@ -46,6 +48,7 @@ async def remove_holiday(session: AsyncSession, actor: User, day: date) -> None:
         raise NotFoundError
     record_holiday_change(session, actor, "holiday.removed", day, name)
     await recount_requests(session, actor, [day])
+    await publish_organization_changed(session, actor.organization_id)
 
 
 def record_holiday_change(session: AsyncSession, actor: User, action: str, day: date, name: str) -> None:

@@ -3,8 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import text
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from countersign.users.models import User
 
 EVENT_CHANNEL = "countersign_events"
 # A NOTIFY payload must stay under 8,000 bytes, and a recipient takes 39.
@@ -18,6 +20,7 @@ class EventType(StrEnum):
     STEP_ASSIGNED = "step.assigned"
     LEAVE_CHANGED = "leave.changed"
     DELEGATION_CHANGED = "delegation.changed"
+    ORGANIZATION_CHANGED = "organization.changed"
     NOTIFICATION_CREATED = "notification.created"
     NOTIFICATION_READ = "notification.read"
     # Never sent to a client: it closes the sockets of the session in resource_id.
@@ -48,3 +51,13 @@ async def publish_event(
     ]
     if payloads:
         await session.execute(NOTIFY, {"payloads": payloads})
+
+
+async def publish_organization_changed(session: AsyncSession, organization_id: UUID) -> None:
+    """Tell every active user that the organization's settings, people, forms or leave rules changed."""
+    user_ids = await session.scalars(
+        select(User.id).where(User.organization_id == organization_id, User.is_active)
+    )
+    await publish_event(
+        session, EventType.ORGANIZATION_CHANGED, resource_id=organization_id, recipient_ids=user_ids
+    )

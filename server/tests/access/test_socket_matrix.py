@@ -5,9 +5,10 @@ from uuid import uuid4
 import pytest
 
 from countersign.realtime.events import EventType, publish_event
-from tests.access.api_rules import DECISION, DELEGATION, FLOW_VIEWERS, LEAVE_VIEWERS, OWNER
+from tests.access.api_rules import DECISION, DELEGATION, FLOW_VIEWERS, LEAVE_VIEWERS, MEMBERS, OWNER
 from tests.access.dataset import Role, create_dataset, restrict_user, start_delegations
 from tests.access.requests import Rule, send_rule_request
+from tests.access.workspace_rules import ORGANIZATION, OWN_ADMINISTRATOR
 from tests.factories import get_token
 from tests.servers import open_authenticated_socket, open_socket, receive_close_code, receive_message
 
@@ -33,6 +34,7 @@ EVENT_RULES = [
         {"leave.changed": LEAVE_VIEWERS, "notification.created": OWNER},
     ),
     (Rule("POST /delegations", OWNER, DELEGATION), {"delegation.changed": OWNER}),
+    (Rule("POST /admin/organization", OWN_ADMINISTRATOR, ORGANIZATION), {"organization.changed": MEMBERS}),
     (Rule("POST /notifications/read", OWNER, {}), {"notification.read": OWNER}),
     (Rule("DELETE /devices/$device", OWNER), {"session.ended": ()}),
 ]
@@ -72,9 +74,10 @@ async def test_event_reaches_only_its_roles(committed_dataset, socket_url, clien
             for role, user in users.items()
         }
 
-        (await send_rule_request(client, rule, committed_dataset, users[rule.allowed[0]])).raise_for_status()
+        response = await send_rule_request(client, rule, committed_dataset, users[rule.allowed[0]])
 
         events = await receive_pending_events(session, users, websockets)
+    assert not response.is_error
     assert events == {(event_type, role) for event_type, roles in recipients.items() for role in roles}
 
 

@@ -9,6 +9,7 @@ from countersign.administration.values import Days, Name
 from countersign.core.errors import NotFoundError
 from countersign.leave.models import LeaveType
 from countersign.leave.queries import list_leave_types
+from countersign.realtime.events import publish_organization_changed
 from countersign.users.models import User
 
 
@@ -39,6 +40,7 @@ async def save_leave_type(
     if any(item.name.casefold() == values.name.casefold() for item in other_types):
         raise RefusalError("There is already a leave type with this name.", field="name")
 
+    await publish_organization_changed(session, administrator.organization_id)
     if leave_type_id is None:
         leave_type = LeaveType(
             id=uuid4(),
@@ -63,3 +65,4 @@ async def move_leave_type_up(session: AsyncSession, administrator: User, leave_t
     for position, item in enumerate(leave_types):
         item.position = position
     record_change(session, administrator, "leave_type.moved_up", leave_type.id)
+    await publish_organization_changed(session, administrator.organization_id)
