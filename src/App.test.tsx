@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createProfile } from '@/testing/factories';
-import { createErrorResponse } from '@/testing/fakeApi';
+import { createErrorResponse, neverRespond } from '@/testing/fakeApi';
 import { getLatestSocket } from '@/testing/fakeWebSocket';
 import { pressControl } from '@/testing/interactions';
 import { createDashboard } from '@/testing/listFactories';
@@ -58,6 +58,23 @@ it('repeats no request of a warm start', async () => {
   await advanceTime(2_000);
 
   expect(api.requests).toHaveLength(Object.keys(LAUNCH_ROUTES).length);
+});
+
+it('refetches after an event that preceded the subscription', async () => {
+  const { api } = await relaunchApp(LAUNCH_ROUTES);
+
+  await act(async () => getLatestSocket().accept({ msSinceLastEvent: 0 }));
+
+  expect(api.getRequests('GET /dashboard')).toHaveLength(2);
+});
+
+it('replaces a first request that an event has outdated', async () => {
+  const { api } = await launchApp({ 'GET /dashboard': neverRespond });
+  api.setRoute('GET /dashboard', createDashboard());
+
+  getLatestSocket().receive({ type: 'flow.changed', id: 'flow-1' });
+
+  expect(await screen.findByText(DASHBOARD_TEXT)).toBeOnTheScreen();
 });
 
 it('stores the renewed token', async () => {

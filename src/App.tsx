@@ -61,7 +61,7 @@ function AppContent() {
   return (
     <>
       <RootNavigator onReady={handleNavigatorReady} />
-      {isNavigatorReady && phase === 'signedIn' && <SignedInServices />}
+      {phase === 'signedIn' && <SignedInServices isNavigatorReady={isNavigatorReady} />}
     </>
   );
 }

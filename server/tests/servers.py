@@ -74,5 +74,5 @@ async def open_socket(socket_url, first_message):
 @asynccontextmanager
 async def open_authenticated_socket(socket_url, token):
     async with open_socket(socket_url, json.dumps({"token": token})) as websocket:
-        assert await receive_message(websocket) == {"type": "ready"}
+        assert (await receive_message(websocket))["type"] == "ready"
         yield websocket

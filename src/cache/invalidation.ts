@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from '@/hooks/queryKeys';
 
@@ -18,8 +18,21 @@ export function getLeaveRequestKeys(requestId: string): QueryKey[] {
   ];
 }
 
+/** Whether `query` awaits its first response from the server, as opposed to the device. */
+function isFirstRequest({ state, options }: Query): boolean {
+  return (
+    state.fetchStatus === 'fetching' && state.data === undefined && options.networkMode !== 'always'
+  );
+}
+
 export async function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]): Promise<void> {
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(
+    keys.map((queryKey) => {
+      // Invalidation restarts a refetch but not a first request, whose response may be outdated too.
+      void queryClient.cancelQueries({ queryKey, predicate: isFirstRequest });
+      return queryClient.invalidateQueries({ queryKey });
+    }),
+  );
 }
 
 export function invalidateFlow(queryClient: QueryClient, flowId: string): Promise<void> {

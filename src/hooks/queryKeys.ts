@@ -3,6 +3,7 @@
  * Filters must be serializable as JSON, because keys are persisted.
  */
 export const queryKeys = {
+  all: [],
   profile: ['profile'],
   devices: ['devices'],
   people: (searchText: string) => ['people', searchText],

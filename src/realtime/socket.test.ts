@@ -7,9 +7,10 @@ import {
   MAX_RECONNECT_DELAY_MS,
 } from './socket';
 
-function connectSocket() {
+function connectSocket(readyMessage) {
   const options = {
     url: 'wss://countersign.test/ws',
+    firstRequestAt: Date.now() - 500,
     getToken: () => 'test-token',
     onEvent: jest.fn(),
     onResync: jest.fn(),
@@ -17,7 +18,7 @@ function connectSocket() {
   };
   const socket = new EventSocket(options);
   socket.connect();
-  getLatestSocket().accept();
+  getLatestSocket().accept(readyMessage);
   return { socket, ...options };
 }
 
@@ -40,8 +41,12 @@ it('delivers an event', () => {
   expect(onEvent.mock.calls).toEqual([[{ type: 'flow.changed', id: 'flow-1' }]]);
 });
 
-it('does not resync on the first connection', () => {
-  expect(connectSocket().onResync).not.toHaveBeenCalled();
+it('does not resync if the last event precedes the first requests', () => {
+  expect(connectSocket({ msSinceLastEvent: 501 }).onResync).not.toHaveBeenCalled();
+});
+
+it('resyncs if an event came between the first requests and the subscription', () => {
+  expect(connectSocket({ msSinceLastEvent: 499 }).onResync).toHaveBeenCalledTimes(1);
 });
 
 it('resyncs after a reconnection', () => {

@@ -5,10 +5,12 @@ const MIN_RECONNECT_DELAY_MS = 1_000;
 export const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-type ServerMessage = ServerEvent | { type: 'ready' | 'pong' };
+type ServerMessage = ServerEvent | { type: 'ready'; msSinceLastEvent: number } | { type: 'pong' };
 
 interface SocketOptions {
   url: string;
+  /** When the screens sent their first requests. The responses reflect every earlier event. */
+  firstRequestAt: number;
   getToken(): string | undefined;
   onEvent(event: ServerEvent): void;
   /** Called when events may have been missed, so that everything on screen must be refetched. */
@@ -75,8 +77,10 @@ export class EventSocket {
       case 'pong':
         break;
       case 'ready':
-        // The first connection needs no refetch: the screens have just sent their requests.
-        if (this.failureCount > 0) {
+        if (
+          this.failureCount > 0 ||
+          Date.now() - message.msSinceLastEvent >= this.options.firstRequestAt
+        ) {
           this.options.onResync();
         }
         this.failureCount = 0;

@@ -1,6 +1,7 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { invalidateKeys } from '@/cache/invalidation';
 import { subscribeToForeground } from '@/hooks/appState';
 import { queryKeys } from '@/hooks/queryKeys';
 import { buildApiUrl } from '@/services/client';
@@ -11,18 +12,17 @@ import { invalidateOnEvents } from './eventInvalidation';
 import { dispatchEvent } from './events';
 import { EventSocket } from './socket';
 
-/** Keeps the cache in step with the server while the calling component is mounted. */
-export function useRealtime(): void {
+/** Keeps the cache current while the caller is mounted. See `SocketOptions` for `firstRequestAt`. */
+export function useRealtime(firstRequestAt: number): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    // A request that is already in flight is recent enough, so it is not repeated.
-    const refetchAll = () => void queryClient.invalidateQueries({}, { cancelRefetch: false });
     const socket = new EventSocket({
       url: buildApiUrl('/ws').replace(/^http/, 'ws'),
+      firstRequestAt,
       getToken: getSessionToken,
       onEvent: dispatchEvent,
-      onResync: refetchAll,
+      onResync: () => void invalidateKeys(queryClient, [queryKeys.all]),
       onDisconnect: (isUnauthorized) => {
         if (isUnauthorized) {
           // The 401 of this request names the reason, which decides what is deleted.
@@ -39,12 +39,13 @@ export function useRealtime(): void {
       onlineManager.subscribe((isOnline) => isOnline && socket.connect()),
       subscribeToForeground(() => {
         socket.connect();
-        refetchAll();
+        // A request in flight is not repeated: the socket reports what its response may lack.
+        void queryClient.invalidateQueries({}, { cancelRefetch: false });
       }),
     ];
     return () => {
       socket.close();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
-  }, [queryClient]);
+  }, [queryClient, firstRequestAt]);
 }

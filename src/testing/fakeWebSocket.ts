@@ -20,9 +20,9 @@ export class FakeWebSocket {
   }
 
   /** Opens the connection and accepts its token. */
-  accept() {
+  accept({ msSinceLastEvent = 3_600_000 } = {}) {
     this.onopen?.();
-    this.receive({ type: 'ready' });
+    this.receive({ type: 'ready', msSinceLastEvent });
   }
 
   receive(message: object) {

@@ -1,6 +1,8 @@
 """WS /ws. The client sends {"token"}; the server answers {"type": "ready"}, then sends {"type", "id"} events.
 
-The server answers each later message, such as the app's {"type": "ping"}, with {"type": "pong"}.
+The ready message has msSinceLastEvent, from which the client learns whether it missed an event between its
+first requests and the subscription. The server answers each later message, such as the app's
+{"type": "ping"}, with {"type": "pong"}.
 """
 
 import asyncio
@@ -22,7 +24,6 @@ from countersign.realtime.hub import CloseCode, EventHub, Subscription
 from countersign.users.models import User
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-READY_MESSAGE = '{"type": "ready"}'
 PONG_MESSAGE = '{"type": "pong"}'
 
 router = APIRouter()
@@ -52,7 +53,6 @@ async def answer_heartbeats(websocket: WebSocket, subscription: Subscription) ->
 
 
 async def send_messages(websocket: WebSocket, subscription: Subscription) -> CloseCode:
-    await websocket.send_text(READY_MESSAGE)
     heartbeat_task = asyncio.create_task(answer_heartbeats(websocket, subscription))
     try:
         while isinstance(message := await subscription.queue.get(), str):
@@ -74,6 +74,9 @@ async def serve_socket(websocket: WebSocket, settings: Settings) -> CloseCode:
         # A revocation between the first check and the subscription sent its event to nobody.
         await authenticate_user(websocket, settings, token)
         async with asyncio.timeout((claims.expires_at - get_now()).total_seconds()):
+            await websocket.send_json(
+                {"type": "ready", "msSinceLastEvent": hub.get_ms_since_last_event(user.id)}
+            )
             return await send_messages(websocket, subscription)
 
 

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -40,6 +41,17 @@ class EventHub:
     def __init__(self) -> None:
         self.is_listening = False
         self.subscriptions_by_user: dict[UUID, set[Subscription]] = {}
+        self.listening_since = time.monotonic()
+        self.last_event_times: dict[UUID, float] = {}
+
+    def start_listening(self) -> None:
+        self.is_listening = True
+        self.listening_since = time.monotonic()
+        self.last_event_times.clear()
+
+    def get_ms_since_last_event(self, user_id: UUID) -> int:
+        """Return how long user_id is known to have had no event, connected or not."""
+        return int(1000 * (time.monotonic() - self.last_event_times.get(user_id, self.listening_since)))
 
     @contextmanager
     def subscribe(self, *, user_id: UUID, session_id: UUID) -> Iterator[Subscription]:
@@ -56,6 +68,8 @@ class EventHub:
     def dispatch(self, event: Event) -> None:
         message = json.dumps({"type": event.type, "id": str(event.resource_id)})
         for user_id in event.recipient_ids:
+            if event.type is not EventType.SESSION_ENDED:
+                self.last_event_times[user_id] = time.monotonic()
             for subscription in self.subscriptions_by_user.get(user_id, ()):
                 if event.type is not EventType.SESSION_ENDED:
                     subscription.send(message)

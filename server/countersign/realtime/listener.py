@@ -32,7 +32,7 @@ async def listen_until_disconnected(hub: EventHub, database_url: str) -> None:
                 Event.model_validate_json(str(payload))
             ),
         )
-        hub.is_listening = True
+        hub.start_listening()
         while True:
             with suppress(TimeoutError):
                 await asyncio.wait_for(disconnected.wait(), HEARTBEAT_INTERVAL_SECONDS)
