@@ -4,7 +4,6 @@ import { usePlatform } from '@/platform/PlatformProvider';
 import {
   changePassword,
   logIn,
-  logOut,
   requestPasswordReset,
   resendCode,
   resetPassword,
@@ -13,13 +12,9 @@ import {
 } from '@/services/auth';
 import type { ResetPasswordRequest, VerifyRequest } from '@/services/generated';
 import { startSession } from '@/session/lifecycle';
+import { signOut } from '@/session/signOut';
 import { getDeviceSecret, setDeviceSecret } from '@/session/storage';
-import {
-  endSession,
-  getSessionToken,
-  updateSession,
-  type SessionEndReason,
-} from '@/stores/session';
+import { updateSession, type SessionEndReason } from '@/stores/session';
 
 import { useCurrentUser } from './useCurrentUser';
 
@@ -84,13 +79,6 @@ export function useChangePassword() {
 
 /** Returns the function that signs out at once, with or without a connection. */
 export function useSignOut(): (reason?: SessionEndReason) => void {
-  const { pushGateway } = usePlatform();
-  return (reason = 'signed_out') => {
-    const token = getSessionToken();
-    const unregistration = pushGateway.unregister();
-    // Ends locally first, or the server's 401 would end the session with a different reason.
-    endSession(reason);
-    // Offline, both requests fail; the token is deleted from the device either way.
-    unregistration.finally(() => logOut(token)).catch(() => {});
-  };
+  const adapters = usePlatform();
+  return (reason = 'signed_out') => void signOut(adapters, reason);
 }

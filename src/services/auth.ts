@@ -40,7 +40,7 @@ export async function renewToken(): Promise<string> {
   return (await apiClient.post<TokenResponse>('/auth/refresh')).data.token;
 }
 
-export async function logOut(token: string | undefined): Promise<void> {
+export async function logOut(token: string): Promise<void> {
   await apiClient.post('/auth/logout', undefined, { headers: getAuthorizationHeaders(token) });
 }
 

@@ -9,11 +9,18 @@ interface SecureItems {
   session: Session;
   /** The user whose session expired, and whose drafts are still on the device. */
   expiredUserId: string;
+  /** The token of a sign-out that the server has not confirmed. It is sent only to end it. */
+  signedOutToken: string;
   /** The secret that proves this device's trust, by normalized email. */
   deviceSecrets: Record<string, string>;
 }
 
-const SECURE_KEYS: (keyof SecureItems)[] = ['session', 'expiredUserId', 'deviceSecrets'];
+const SECURE_KEYS: (keyof SecureItems)[] = [
+  'session',
+  'expiredUserId',
+  'signedOutToken',
+  'deviceSecrets',
+];
 
 /** Returns null if the item is absent, corrupt, or can no longer be decrypted. */
 export async function readSecureItem<Key extends keyof SecureItems>(

@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '@/platform/adapters';
 import { buildApiUrl, setApiUrl } from '@/services/client';
 import { monitorConnectivity } from '@/services/connectivity';
 import { restoreSession } from '@/session/lifecycle';
+import { retrySignOutWhenOnline } from '@/session/signOut';
 import { usePreferences } from '@/stores/preferences';
 
 /** Restores preferences, session and cache from the device. Returns true once they are loaded. */
@@ -30,6 +31,11 @@ export function useStartup(
     const restoration = restoreState();
     return () => void restoration.then((stopMirroring) => stopMirroring());
   }, [adapters, queryClient, apiUrl]);
+
+  // After the restoration, which deletes what a previous installation left in secure storage.
+  useEffect(() => {
+    if (isRestored) return retrySignOutWhenOnline(adapters.secureStorage);
+  }, [adapters, isRestored]);
 
   return isRestored;
 }
