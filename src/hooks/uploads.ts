@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { usePlatform } from '@/platform/PlatformProvider';
 import { isNotFoundError } from '@/services/ApiError';
 import { deleteAttachment } from '@/services/uploads';
-import { UploadQueue } from '@/stores/uploadQueue';
+import { UploadQueue, type Upload } from '@/stores/uploadQueue';
 
 import { useIsOnline } from './useIsOnline';
 
@@ -32,21 +32,17 @@ async function deleteAttachmentIfStored(attachmentId: string): Promise<void> {
   });
 }
 
-/** Returns the running queue of a leave request. It has no draft, so its files go on unmount. */
-export function useLeaveUploads(requestId: string): UploadQueue {
+/** Returns the running queue of a leave request. */
+export function useLeaveUploads(requestId: string, initialUploads: Upload[]): UploadQueue {
   const { fileStore } = usePlatform();
   const [queue] = useState(
     () =>
       new UploadQueue(
         { type: 'leave', id: requestId, beforeRemove: deleteAttachmentIfStored },
         fileStore,
+        initialUploads,
       ),
   );
   useRunUploads(queue);
-  useEffect(
-    () => () =>
-      void Promise.allSettled(queue.uploads.map(({ id }) => fileStore.deleteKeptFile(id))),
-    [queue, fileStore],
-  );
   return queue;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import { setLeaveDraft } from '@/stores/leaveDraft';
 import { endSession, useSessionStore } from '@/stores/session';
 import { createProfile } from '@/testing/factories';
 import { createSignedInAdapters } from '@/testing/renderApp';
@@ -25,6 +26,7 @@ async function endStoredSession(reason) {
   const { adapters, queryClient } = environment;
   await setDeviceSecret(adapters.secureStorage, USER.email, 'device-secret');
   await AsyncStorage.setItem(DRAFT_KEY, '{}');
+  await setLeaveDraft({ userId: USER.id });
   queryClient.setQueryData(['inbox'], ['flow-1']);
 
   endSession(reason);
@@ -99,6 +101,12 @@ it('deletes the kept drafts when another user signs in', async () => {
   await startSession(adapters, queryClient, 'next-token');
 
   expect(await AsyncStorage.getItem(DRAFT_KEY)).toBeNull();
+});
+
+it('deletes the leave draft after a sign-out', async () => {
+  await endStoredSession('signed_out');
+
+  expect(await AsyncStorage.getItem('leaveDraft')).not.toContain(USER.id);
 });
 
 it('keeps the trust of the device after a sign-out', async () => {

@@ -7,6 +7,7 @@ import type { PlatformAdapters } from '@/platform/adapters';
 import type { Profile } from '@/services/generated';
 import { fetchProfile } from '@/services/users';
 import { clearDrafts } from '@/stores/drafts';
+import { setLeaveDraft } from '@/stores/leaveDraft';
 import { resetUserPreferences } from '@/stores/preferences';
 import { setSession, useSessionStore, type SessionEndReason } from '@/stores/session';
 
@@ -45,6 +46,7 @@ export async function deleteSessionData(
 
 async function deleteUserData(fileStore: PlatformAdapters['fileStore'], userId: string) {
   await resetUserPreferences();
+  await setLeaveDraft(null);
   await clearDrafts(userId, fileStore);
 }
 

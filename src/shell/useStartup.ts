@@ -7,9 +7,10 @@ import { buildApiUrl, setApiUrl } from '@/services/client';
 import { monitorConnectivity } from '@/services/connectivity';
 import { restoreSession } from '@/session/lifecycle';
 import { retrySignOutWhenOnline } from '@/session/signOut';
+import { useLeaveDraftStore } from '@/stores/leaveDraft';
 import { usePreferences } from '@/stores/preferences';
 
-/** Restores preferences, session and cache from the device. Returns true once they are loaded. */
+/** Restores preferences, leave draft, session and cache from the device. Returns true once loaded. */
 export function useStartup(
   adapters: PlatformAdapters,
   queryClient: QueryClient,
@@ -22,7 +23,10 @@ export function useStartup(
     monitorConnectivity(buildApiUrl('/health'));
 
     async function restoreState() {
-      await usePreferences.persist.rehydrate();
+      await Promise.all([
+        usePreferences.persist.rehydrate(),
+        useLeaveDraftStore.persist.rehydrate(),
+      ]);
       await applyLanguagePreference();
       const stopMirroring = await restoreSession(adapters, queryClient);
       setIsRestored(true);

@@ -5,12 +5,13 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { isValidElement, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
-import { AppProviders } from '@/shell/AppProviders';
 import { createQueryClient } from '@/cache/queryClient';
 import { i18n } from '@/locales/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { createFakeAdapters } from '@/platform/testing/fakeAdapters';
 import type { Profile } from '@/services/generated';
+import { AppProviders } from '@/shell/AppProviders';
+import { useLeaveDraftStore } from '@/stores/leaveDraft';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
@@ -41,6 +42,7 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 afterEach(async () => {
   cleanup();
   usePreferences.setState(usePreferences.getInitialState());
+  useLeaveDraftStore.setState({ draft: null });
   await i18n.changeLanguage('en');
   await AsyncStorage.clear();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { useLeaveDraftStore } from '@/stores/leaveDraft';
 import { createErrorResponse, TIMEOUT_FAILURE } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
@@ -211,6 +212,41 @@ it('asks before it discards a typed reason', async () => {
   await pressControl('button', 'Discard');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+});
+
+it('restores the input of a form that closed without a navigation', async () => {
+  await renderForm();
+  await pressDays(16, 18);
+  await typeReason('Exam');
+  screen.unmount();
+
+  const { submitForm } = await renderForm();
+
+  expect(await submitForm()).toMatchObject({
+    start: '2020-03-16',
+    end: '2020-03-18',
+    reason: 'Exam',
+  });
+});
+
+it('deletes a discarded draft', async () => {
+  await renderForm();
+  await typeReason('Exam');
+
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Discard');
+
+  expect(useLeaveDraftStore.getState().draft).toBeNull();
+});
+
+it('deletes the draft of a submitted request', async () => {
+  const { submitForm } = await renderForm();
+  await pressDays(16);
+  await typeReason('Exam');
+
+  await submitForm();
+
+  await waitFor(() => expect(useLeaveDraftStore.getState().draft).toBeNull());
 });
 
 it('points to the administrator when no leave type exists', async () => {

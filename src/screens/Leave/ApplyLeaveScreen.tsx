@@ -51,7 +51,10 @@ export function ApplyLeaveScreen() {
       <DatesCard form={form} />
       <OptionsCard form={form} />
       {form.canDelegate && <DelegateCard form={form} />}
-      <DiscardGuard hasInput={form.hasTypedInput && !submission.isSubmitted} />
+      <DiscardGuard
+        hasInput={form.hasTypedInput && !submission.isSubmitted}
+        onLeave={form.deleteDraft}
+      />
     </FormLayout>
   );
 }

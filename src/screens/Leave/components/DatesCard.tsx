@@ -36,7 +36,7 @@ export function DatesCard({ form }: { form: LeaveForm }) {
       <MonthCalendar
         mode="range"
         value={form.dates}
-        onChange={(dates) => form.update({ dates })}
+        onChange={(dates) => form.updateInput({ dates })}
         onMonthChange={(monthStart) => setMonth(getMonth(monthStart))}
         marks={marks}
         today={today}

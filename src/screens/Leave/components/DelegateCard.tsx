@@ -14,12 +14,12 @@ export function DelegateCard({ form }: { form: LeaveForm }) {
         label={t('delegateSwitch')}
         description={t('delegateHint')}
         isOn={form.isDelegating}
-        onChange={(isDelegating) => form.update({ isDelegating })}
+        onChange={(isDelegating) => form.updateInput({ isDelegating })}
       />
       {form.isDelegating && (
         <DelegatePicker
           delegate={form.delegate}
-          onChange={(delegate) => form.update({ delegate })}
+          onChange={(delegate) => form.updateInput({ delegate })}
         />
       )}
     </Card>

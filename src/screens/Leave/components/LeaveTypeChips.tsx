@@ -34,7 +34,7 @@ export function LeaveTypeChips({ balances, selected, form }: LeaveTypeChipsProps
       label={t('apply.type')}
       options={options}
       value={selected.leaveTypeId}
-      onChange={(leaveTypeId) => form.update({ leaveTypeId })}
+      onChange={(leaveTypeId) => form.updateInput({ leaveTypeId })}
     />
   );
 }

@@ -13,7 +13,7 @@ const MAX_REASON_LENGTH = 2000;
 
 export function OptionsCard({ form }: { form: LeaveForm }) {
   const { t } = useTranslation('leave', { keyPrefix: 'apply' });
-  const [isAttaching, setIsAttaching] = useState(false);
+  const [isAttaching, setIsAttaching] = useState(form.hasAttachment);
   return (
     <Card className="gap-3">
       <Switch
@@ -21,13 +21,13 @@ export function OptionsCard({ form }: { form: LeaveForm }) {
         description={t(form.balance?.allowHalfDay ? 'halfDayHint' : 'halfDayNotAllowed')}
         isOn={form.halfDay}
         isDisabled={!form.canBeHalfDay}
-        onChange={(halfDay) => form.update({ halfDay })}
+        onChange={(halfDay) => form.updateInput({ halfDay })}
       />
       <LabeledInput
         label={t('reason')}
         placeholder={t('reasonPlaceholder')}
         value={form.reason}
-        onChangeText={(reason) => form.update({ reason })}
+        onChangeText={(reason) => form.updateInput({ reason })}
         maxLength={MAX_REASON_LENGTH}
         returnKeyType="done"
       />

@@ -1,30 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { useStore } from 'zustand';
-
 import { useDelegateOffer, useLeavePreview } from '@/hooks/leave';
-import { useLeaveUploads } from '@/hooks/uploads';
 import { useToday } from '@/hooks/useToday';
-import type { BalanceSummary, DateRange, UserSummary } from '@/services/generated';
+import type { BalanceSummary } from '@/services/generated';
+import type { LeaveInput } from '@/stores/leaveDraft';
 
-/** What the user entered. A null choice falls back to its preset. */
-interface LeaveInput {
-  leaveTypeId: string | null;
-  dates: DateRange | null;
-  halfDay: boolean;
-  reason: string;
-  isDelegating: boolean | null;
-  delegate: UserSummary | null;
-}
-
-const EMPTY_INPUT: LeaveInput = {
-  leaveTypeId: null,
-  dates: null,
-  halfDay: false,
-  reason: '',
-  isDelegating: null,
-  delegate: null,
-};
+import { useLeaveDraft } from './useLeaveDraft';
 
 function useDelegateChoice(input: LeaveInput) {
   const today = useToday();
@@ -37,11 +16,7 @@ function useDelegateChoice(input: LeaveInput) {
 }
 
 export function useLeaveForm(balances: BalanceSummary[]) {
-  // One id for every attempt, so that a retry after a lost response creates no second request.
-  const [requestId] = useState(() => randomUUID());
-  const [input, setInput] = useState(EMPTY_INPUT);
-  const uploadQueue = useLeaveUploads(requestId);
-  const hasAttachment = useStore(uploadQueue.store, ({ uploads }) => uploads.length > 0);
+  const { input, ...draft } = useLeaveDraft();
 
   const { dates, reason } = input;
   const balance = balances.find((item) => item.leaveTypeId === input.leaveTypeId) ?? balances.at(0);
@@ -50,7 +25,7 @@ export function useLeaveForm(balances: BalanceSummary[]) {
   const period = balance && dates ? { leaveTypeId: balance.leaveTypeId, ...dates, halfDay } : null;
 
   return {
-    requestId,
+    ...draft,
     balance,
     dates,
     halfDay,
@@ -58,10 +33,8 @@ export function useLeaveForm(balances: BalanceSummary[]) {
     reason,
     period,
     preview: useLeavePreview(period),
-    uploadQueue,
-    hasTypedInput: reason.trim() !== '' || hasAttachment,
+    hasTypedInput: reason.trim() !== '' || draft.hasAttachment,
     ...useDelegateChoice(input),
-    update: (changes: Partial<LeaveInput>) => setInput((current) => ({ ...current, ...changes })),
   };
 }
 
