@@ -101,7 +101,8 @@ export function MonthCalendar(props: MonthCalendarProps) {
   }
 
   return (
-    <View>
+    // On a narrow screen the grid overlaps its parent's padding, so that a day stays 44 pt wide.
+    <View className="w-full min-w-calendar self-center">
       <MonthStepper {...props} monthStart={monthStart} onStep={stepMonth} />
       <WeekdayInitials week={weeks[0] ?? []} />
       {weeks.map((week, index) => (

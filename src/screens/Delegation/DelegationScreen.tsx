@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarCard } from '@/components/composites/CalendarCard';
 import { MonthCalendar } from '@/components/composites/MonthCalendar';
 import { SectionHeading } from '@/components/composites/SectionHeading';
 import { DetailLayout } from '@/components/layouts/DetailLayout';
@@ -31,8 +32,10 @@ export function DelegationScreen() {
       <DelegationList direction="outgoing" delegations={query.data?.outgoing ?? []} />
       <DelegationList direction="incoming" delegations={query.data?.incoming ?? []} />
       <SectionHeading title={t('create.heading')} className="mt-2" />
-      <Card className="gap-2">
+      <Card>
         <DelegatePicker delegate={delegate} onChange={setChosenDelegate} />
+      </Card>
+      <CalendarCard>
         <MonthCalendar
           mode="range"
           value={dates}
@@ -41,7 +44,7 @@ export function DelegationScreen() {
           minDate={today}
           weekendDays={weekendDays}
         />
-      </Card>
+      </CalendarCard>
     </DetailLayout>
   );
 }

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CalendarCard } from '@/components/composites/CalendarCard';
 import type { CalendarMark } from '@/components/composites/CalendarDay';
 import { MonthCalendar } from '@/components/composites/MonthCalendar';
-import { Card } from '@/components/primitives/Card';
 import { Divider } from '@/components/primitives/Divider';
 import { Typography } from '@/components/primitives/Typography';
 import { useFormatters } from '@/formatting/formatters';
@@ -32,7 +32,7 @@ export function DatesCard({ form }: { form: LeaveForm }) {
   };
 
   return (
-    <Card className="gap-2 pt-2">
+    <CalendarCard>
       <MonthCalendar
         mode="range"
         value={form.dates}
@@ -51,7 +51,7 @@ export function DatesCard({ form }: { form: LeaveForm }) {
         {!form.dates && <Note text={t('hint')} />}
         {form.preview.data && <PreviewNotes preview={form.preview.data} />}
       </View>
-    </Card>
+    </CalendarCard>
   );
 }
 

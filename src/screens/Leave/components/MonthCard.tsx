@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CalendarCard } from '@/components/composites/CalendarCard';
 import { MonthCalendar } from '@/components/composites/MonthCalendar';
-import { Card } from '@/components/primitives/Card';
 import { Divider } from '@/components/primitives/Divider';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useToday } from '@/hooks/useToday';
@@ -32,7 +32,7 @@ export function MonthCard({ calendar, selectedDate, onSelectDate, onMonthChange 
   }
 
   return (
-    <Card className="gap-2 pt-2">
+    <CalendarCard>
       <MonthCalendar
         mode="single"
         value={selectedDate === null ? null : { start: selectedDate, end: selectedDate }}
@@ -47,6 +47,6 @@ export function MonthCard({ calendar, selectedDate, onSelectDate, onMonthChange 
         <LegendItem color="primary" label={t('someoneAway')} />
         <HolidayLegend calendar={calendar} />
       </View>
-    </Card>
+    </CalendarCard>
   );
 }
