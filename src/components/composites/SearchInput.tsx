@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
+
 import { BareInput } from '../primitives/BareInput';
 import { Icon } from '../primitives/Icon';
 import { IconButton } from '../primitives/IconButton';
@@ -9,7 +11,7 @@ import { IconButton } from '../primitives/IconButton';
 const MAX_SEARCH_LENGTH = 100;
 
 interface SearchInputProps {
-  /** Also the accessible name. */
+  /** Also the accessible name. A compact layout shows a single word instead. */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -25,6 +27,7 @@ export function SearchInput({
   isOnCard,
 }: SearchInputProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <View
       className={`min-h-control flex-row items-center rounded-full pl-4 pr-1 ${isOnCard ? 'bg-neutral-tint' : 'bg-card'}`}
@@ -33,7 +36,7 @@ export function SearchInput({
       <BareInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isCompact ? t('search') : placeholder}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}

@@ -7,6 +7,7 @@ export const common = {
   moreActions: 'More actions',
   loading: 'Loading',
   required: 'required',
+  search: 'Search',
   clearSearch: 'Clear search',
   needsConnection: 'Needs connection',
   offline: 'Offline',

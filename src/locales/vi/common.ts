@@ -9,6 +9,7 @@ export const common: typeof english = {
   moreActions: 'Thao tác khác',
   loading: 'Đang tải',
   required: 'bắt buộc',
+  search: 'Tìm kiếm',
   clearSearch: 'Xóa tìm kiếm',
   needsConnection: 'Cần kết nối mạng',
   offline: 'Ngoại tuyến',
