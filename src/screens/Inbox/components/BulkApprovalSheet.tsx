@@ -18,13 +18,15 @@ interface BulkApprovalSheetProps {
   onFinished: () => void;
 }
 
-/** Opens when it is mounted. Asks once, then shows the result of each item. */
+/** Opens when it is mounted. Asks once, then shows each result, failures first. */
 export function BulkApprovalSheet({ items, onCancelled, onFinished }: BulkApprovalSheetProps) {
   const { t } = useTranslation(['lists', 'common']);
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(true);
   const { data: results, isPending, mutateAsync } = useBulkApproval();
-  const approvedCount = items.filter((item) => results?.[item.id]?.isApproved).length;
+  const approvedItems = items.filter((item) => results?.[item.id]?.isApproved);
+  const remainingItems = items.filter((item) => !approvedItems.includes(item));
+  const approvedCount = approvedItems.length;
   const resultTitle =
     results && t('inbox.resultTitle', { approvedCount, totalCount: items.length });
   useAnnouncement(resultTitle);
@@ -63,7 +65,7 @@ export function BulkApprovalSheet({ items, onCancelled, onFinished }: BulkApprov
       description={results ? undefined : t('inbox.confirmDescription')}
       footer={footer}
     >
-      {items.map((item) => (
+      {[...remainingItems, ...approvedItems].map((item) => (
         <ApprovalRow
           key={item.id}
           item={item}
