@@ -24,7 +24,7 @@ test('a new request raises a local alert without form values', async ({ page }) 
   const flow = await submitExpenseClaim(await signInToApi('employee'));
 
   expect((await alert).text()).toBe(
-    `Local alert: Expense claim #${flow.number}: Waiting for your decision (countersign://flows/${flow.id})`,
+    `Local alert: Expense claim #${flow.number}: Daniel Reyes asked for your approval (countersign://flows/${flow.id})`,
   );
 });
 

@@ -48,7 +48,7 @@ it('writes the alert in the chosen language', async () => {
 
   const { getAlerts } = await checkWithResponse(createPage([createNotification()]));
 
-  expect(getAlerts()[0].body).toBe('Đang chờ bạn quyết định');
+  expect(getAlerts()[0].body).toBe('Daniel Reyes đã gửi bạn duyệt');
 });
 
 it('sends no request while signed out', async () => {

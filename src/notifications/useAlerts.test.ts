@@ -19,7 +19,10 @@ it('shows a push message as an alert', async () => {
   await act(async () => pushGateway.emitNextMessage());
 
   expect(localAlerts.showAlert).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'Expense claim #1042', body: 'Waiting for your decision' }),
+    expect.objectContaining({
+      title: 'Expense claim #1042',
+      body: 'Daniel Reyes asked for your approval',
+    }),
   );
 });
 

@@ -20,7 +20,7 @@ export const notifications = {
     inbox: 'Your inbox',
   },
   kinds: {
-    step_assigned: 'Waiting for your decision',
+    step_assigned: '{{actor}} asked for your approval',
     step_reminder: '{{actor}} sent you a reminder',
     step_reassigned: '{{actor}} handed this to you',
     flow_completed: 'Approved and completed',

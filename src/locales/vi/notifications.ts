@@ -22,7 +22,7 @@ export const notifications: typeof english = {
     inbox: 'Việc chờ bạn duyệt',
   },
   kinds: {
-    step_assigned: 'Đang chờ bạn quyết định',
+    step_assigned: '{{actor}} đã gửi bạn duyệt',
     step_reminder: '{{actor}} đã nhắc bạn',
     step_reassigned: '{{actor}} đã chuyển yêu cầu này cho bạn',
     flow_completed: 'Đã được duyệt và hoàn tất',

@@ -58,7 +58,7 @@ it.each([
   const notification = createNotification({ refType, refId: 'record-1', isRead: true });
   const { getCurrentRoute } = await renderNotifications(notification);
 
-  await pressControl('button', /Waiting for your decision/);
+  await pressControl('button', /Daniel Reyes asked for your approval/);
 
   expect(getCurrentRoute()).toMatchObject(expectedRoute);
 });
