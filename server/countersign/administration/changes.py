@@ -9,7 +9,7 @@ from sqlalchemy import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.audit.models import AuditEntry
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.core.locks import acquire_advisory_lock
 from countersign.users.models import User
 
@@ -30,14 +30,7 @@ async def lock_administration(session: AsyncSession, administrator: User) -> Non
 def record_change(
     session: AsyncSession, administrator: User, action: str, target_id: UUID | None, **details: object
 ) -> None:
-    record_audit_entry(
-        session,
-        organization_id=administrator.organization_id,
-        actor_id=administrator.id,
-        action=action,
-        target_id=target_id,
-        details=details,
-    )
+    record_user_action(session, administrator, action, target_id, details)
 
 
 async def execute_in_batches(

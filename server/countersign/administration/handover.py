@@ -35,12 +35,12 @@ async def change_approvers(session: AsyncSession, administrator: User) -> AsyncI
         if decider_id != previous_ids.get(request_id)
     ]
     for request in await list_requests_by_ids(session, moved_request_ids):
-        await _hand_over_leave(
+        await hand_over_leave(
             session, request, from_user_id=previous_ids.get(request.id), to_user_id=current_ids[request.id]
         )
 
 
-async def _hand_over_leave(
+async def hand_over_leave(
     session: AsyncSession, request: LeaveRequest, *, from_user_id: UUID | None, to_user_id: UUID | None
 ) -> None:
     if to_user_id is None:

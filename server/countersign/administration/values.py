@@ -13,10 +13,10 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import BeforeValidator, Field
 
 from countersign.core.dates import MAX_YEAR, MIN_YEAR
+from countersign.core.schemas import MAX_NAME_LENGTH
 from countersign.users.queries import normalize_email
 
 MAX_DAY_COUNT = 366
-MAX_NAME_LENGTH = 200
 
 DAYS_PATTERN = re.compile(r"\+?(\d{1,3}([.,]\d*)?|[.,]\d+)")
 INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
@@ -89,7 +89,7 @@ def parse_boolean(text: str) -> bool:
 
 
 def parse_date(text: str, order: DateOrder | None) -> date:
-    readings = _read_date(text)
+    readings = read_date(text)
     if order in readings:
         return readings[order]
     if order is not None or not readings:
@@ -103,11 +103,11 @@ def parse_date(text: str, order: DateOrder | None) -> date:
 
 def infer_date_order(texts: Iterable[str]) -> DateOrder | None:
     """Return the order that `texts` prove, as 25/12/2027 does, unless they prove both or neither."""
-    proven_orders = {order for readings in map(_read_date, texts) if len(readings) == 1 for order in readings}
+    proven_orders = {order for readings in map(read_date, texts) if len(readings) == 1 for order in readings}
     return proven_orders.pop() if len(proven_orders) == 1 else None
 
 
-def _read_date(text: str) -> dict[DateOrder, date]:
+def read_date(text: str) -> dict[DateOrder, date]:
     """Return the date that `text` means under each order in which it is valid."""
     is_year_first = bool(YEAR_FIRST_PATTERN.match(text))
     numeric_match = re.search(r"(?<!\d)(\d{1,2})[./ -]+\d{1,2}[./ -]+\d{2,4}", text)

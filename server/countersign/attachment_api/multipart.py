@@ -20,7 +20,7 @@ from countersign.forms.fields import FieldKey
 MAX_FILE_SIZE_BYTES = 15 * BYTES_PER_MEGABYTE
 MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_UPLOAD_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES
-MAX_NAME_LENGTH = 255
+MAX_FILE_NAME_LENGTH = 255
 
 
 class UploadForm(ApiModel):
@@ -37,7 +37,7 @@ class UploadForm(ApiModel):
         base_name = unquote(self.file.filename or "").replace("\\", "/").rpartition("/")[2]
         characters = (character if character.isprintable() else " " for character in base_name)
         # A long name loses its start, because its end holds the extension.
-        return "".join(characters).strip()[-MAX_NAME_LENGTH:]
+        return "".join(characters).strip()[-MAX_FILE_NAME_LENGTH:]
 
 
 def limit_body_size(request: Request) -> Request:

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.auth.audit import record_account_action
 from countersign.auth.errors import SessionEndedError
 from countersign.auth.models import Challenge
@@ -88,11 +88,5 @@ async def revoke_device(session: AsyncSession, *, owner: User, device_id: UUID, 
     await end_session(session, device)
     device.secret_hash = None
     device.revoked_at = get_now()
-    record_audit_entry(
-        session,
-        organization_id=owner.organization_id,
-        actor_id=actor.id,
-        action="device.revoked",
-        target_id=device.id,
-        details={"device": device.label, "owner": owner.name},
-    )
+    details = {"device": device.label, "owner": owner.name}
+    record_user_action(session, actor, "device.revoked", device.id, details)

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, PlainSerializer, Str
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
+MAX_NAME_LENGTH = 200
 MAX_SHORT_TEXT_LENGTH = 500
 MAX_COMMENT_LENGTH = 2_000
 MAX_LONG_TEXT_LENGTH = 10_000
@@ -42,7 +43,9 @@ ShortText = Annotated[str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH), 
 CommentText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=MAX_COMMENT_LENGTH), STORABLE
 ]
-NameText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), STORABLE]
+NameText = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH), STORABLE
+]
 
 DecimalString = Annotated[
     Decimal, PlainSerializer(format_decimal, when_used="json"), WithJsonSchema({"type": "string"})

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.core.clock import get_now, get_today
 from countersign.core.dates import check_date_range
 from countersign.core.errors import NotFoundError
@@ -87,19 +87,13 @@ async def end_delegation(session: AsyncSession, actor: User, delegation: Delegat
 async def record_delegation_change(
     session: AsyncSession, actor: User, delegation: Delegation, action: str
 ) -> None:
-    record_audit_entry(
-        session,
-        organization_id=delegation.organization_id,
-        actor_id=actor.id,
-        action=action,
-        target_id=delegation.id,
-        details={
-            "delegatorId": delegation.delegator_id,
-            "delegateId": delegation.delegate_id,
-            "start": delegation.start_date,
-            "end": delegation.end_date,
-        },
-    )
+    details = {
+        "delegatorId": delegation.delegator_id,
+        "delegateId": delegation.delegate_id,
+        "start": delegation.start_date,
+        "end": delegation.end_date,
+    }
+    record_user_action(session, actor, action, delegation.id, details)
     # If the delegate is absent too, the inbox that changes is further along the chain.
     resolver = await load_approver_resolver(session, actor.organization)
     await publish_event(

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.flows.models import Flow, FlowStep
 from countersign.notifications.creation import create_notification
 from countersign.notifications.models import NotificationKind, NotificationRefType
@@ -16,14 +16,8 @@ from countersign.users.models import User
 def record_flow_action(
     session: AsyncSession, flow: Flow, actor: User, action: str, details: Mapping[str, object] | None = None
 ) -> None:
-    record_audit_entry(
-        session,
-        organization_id=flow.organization_id,
-        actor_id=actor.id,
-        action=action,
-        target_id=flow.id,
-        details={"number": flow.number, "formName": flow.form_name, **(details or {})},
-    )
+    flow_details = {"number": flow.number, "formName": flow.form_name}
+    record_user_action(session, actor, action, flow.id, {**flow_details, **(details or {})})
 
 
 async def notify_user(

@@ -32,7 +32,7 @@ FieldValue = StorableText | StrictBool | StrictInt | list[StorableText] | list[T
 FormValues = dict[StorableText, FieldValue]
 
 
-def require_unique(values: Iterable[str]) -> None:
+def check_unique(values: Iterable[str]) -> None:
     seen_values: set[str] = set()
     for value in values:
         if value in seen_values:
@@ -41,7 +41,7 @@ def require_unique(values: Iterable[str]) -> None:
 
 
 def validate_choices(choices: list[str]) -> list[str]:
-    require_unique(choices)
+    check_unique(choices)
     return choices
 
 
@@ -130,7 +130,7 @@ class TableField(BaseField):
 
     @model_validator(mode="after")
     def validate_column_keys(self) -> Self:
-        require_unique(column.key for column in self.columns)
+        check_unique(column.key for column in self.columns)
         return self
 
     def get_number_column_keys(self) -> list[str]:

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.core.errors import InvalidRequestError, NotFoundError
 from countersign.forms.models import Form, FormVersion
 from countersign.forms.schemas import FormDefinition
@@ -83,11 +83,5 @@ async def add_form_version(
 
 
 def record_form_audit_entry(session: AsyncSession, actor: User, form: Form, action: str) -> None:
-    record_audit_entry(
-        session,
-        organization_id=form.organization_id,
-        actor_id=actor.id,
-        action=action,
-        target_id=form.id,
-        details={"name": form.name, "version": form.version},
-    )
+    details = {"name": form.name, "version": form.version}
+    record_user_action(session, actor, action, form.id, details)

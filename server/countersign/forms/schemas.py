@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from countersign.core.schemas import ApiModel, DecimalString, NameText, ShortText
-from countersign.forms.fields import FieldKey, FormField, NumberField, TableField, require_unique
+from countersign.forms.fields import FieldKey, FormField, NumberField, TableField, check_unique
 from countersign.forms.numbers import MAX_FRACTION_DIGIT_COUNT, MAX_INTEGER_DIGIT_COUNT
 
 MAX_FIELD_COUNT = 200
@@ -63,7 +63,7 @@ class FormDefinition(ApiModel):
 
     @model_validator(mode="after")
     def validate_field_keys(self) -> Self:
-        require_unique(field.key for field in self.fields)
+        check_unique(field.key for field in self.fields)
         return self
 
     @model_validator(mode="after")

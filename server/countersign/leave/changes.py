@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.delegations.lifecycle import end_leave_delegation
 from countersign.delegations.resolution import ApproverResolver
 from countersign.leave.balances import release_days
@@ -39,19 +39,8 @@ async def record_leave_change(
     details: Mapping[str, object] | None = None,
 ) -> None:
     """Write the audit entry and publish leave.changed."""
-    record_audit_entry(
-        session,
-        organization_id=request.organization_id,
-        actor_id=actor.id,
-        action=action,
-        target_id=request.id,
-        details={
-            "start": request.start_date,
-            "end": request.end_date,
-            "days": request.days,
-            **(details or {}),
-        },
-    )
+    request_details = {"start": request.start_date, "end": request.end_date, "days": request.days}
+    record_user_action(session, actor, action, request.id, {**request_details, **(details or {})})
     # The decider stops being a viewer of a cancelled request, but their inbox must drop it.
     recipient_ids = [*get_viewer_ids(request, resolver), get_decider_id(request.requester, resolver)]
     await publish_event(session, EventType.LEAVE_CHANGED, resource_id=request.id, recipient_ids=recipient_ids)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.core.errors import NotFoundError
 from countersign.leave.errors import EntitlementOutOfRangeError, ReasonRequiredError
 from countersign.leave.models import MAX_ENTITLED_DAYS, LeaveBalance, LeaveType
@@ -80,20 +80,14 @@ async def change_entitlement(
         raise EntitlementOutOfRangeError(
             f"The entitlement must be from 0 to {MAX_ENTITLED_DAYS} days, and would be {entitled}"
         )
-    record_audit_entry(
-        session,
-        organization_id=actor.organization_id,
-        actor_id=actor.id,
-        action=action,
-        target_id=balance.user_id,
-        details={
-            "leaveTypeId": balance.leave_type_id,
-            "year": balance.year,
-            "previousEntitled": balance.entitled,
-            "entitled": entitled,
-            "reason": reason,
-        },
-    )
+    details = {
+        "leaveTypeId": balance.leave_type_id,
+        "year": balance.year,
+        "previousEntitled": balance.entitled,
+        "entitled": entitled,
+        "reason": reason,
+    }
+    record_user_action(session, actor, action, balance.user_id, details)
     balance.entitled = entitled
     session.add(balance)
     await session.flush()

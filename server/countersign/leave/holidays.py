@@ -7,7 +7,7 @@ from sqlalchemy import Date, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.audit.recording import record_audit_entry
+from countersign.audit.recording import record_user_action
 from countersign.core.errors import NotFoundError
 from countersign.delegations.resolution import ApproverResolver, load_approver_resolver
 from countersign.leave.balances import charge_days, release_days
@@ -52,14 +52,8 @@ async def remove_holiday(session: AsyncSession, actor: User, day: date) -> None:
 
 
 def record_holiday_change(session: AsyncSession, actor: User, action: str, day: date, name: str) -> None:
-    record_audit_entry(
-        session,
-        organization_id=actor.organization_id,
-        actor_id=actor.id,
-        action=action,
-        target_id=None,
-        details={"date": day, "name": name},
-    )
+    details = {"date": day, "name": name}
+    record_user_action(session, actor, action, None, details)
 
 
 async def recount_requests(session: AsyncSession, actor: User, changed_dates: Collection[date]) -> None:

@@ -4,7 +4,11 @@ from countersign.auth.dependencies import CurrentUser
 from countersign.core.database import SessionDependency
 from countersign.core.pagination import Page, PageDependency, build_page
 from countersign.notification_delivery.schemas import MarkReadRequest, NotificationItem, UnreadCount
-from countersign.notifications.queries import count_unread_notifications, mark_read, select_notifications
+from countersign.notifications.queries import (
+    count_unread_notifications,
+    list_user_notifications,
+    set_notifications_read,
+)
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 
@@ -14,7 +18,7 @@ async def list_notifications(
     user: CurrentUser, session: SessionDependency, page: PageDependency
 ) -> Page[NotificationItem]:
     return build_page(
-        await select_notifications(session, user, page),
+        await list_user_notifications(session, user, page),
         page,
         build_item=NotificationItem.model_validate,
         get_sort_key=lambda notification: (notification.created_at, notification.id),
@@ -30,5 +34,5 @@ async def get_unread_count(user: CurrentUser, session: SessionDependency) -> Unr
 async def mark_notifications_read(
     body: MarkReadRequest, user: CurrentUser, session: SessionDependency
 ) -> None:
-    await mark_read(session, user, body.ids)
+    await set_notifications_read(session, user, body.ids)
     await session.commit()

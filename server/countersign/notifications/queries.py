@@ -20,7 +20,7 @@ SELECT_NOTIFICATIONS = (
 COUNT_UNREAD = select(func.count()).where(Notification.user_id == bindparam("user_id"), ~Notification.is_read)
 
 
-async def select_notifications(
+async def list_user_notifications(
     session: AsyncSession, user: User, page: PageParameters
 ) -> Sequence[Notification]:
     statement = SELECT_NOTIFICATIONS
@@ -34,7 +34,9 @@ async def count_unread_notifications(session: AsyncSession, user: User) -> int:
     return (await session.execute(COUNT_UNREAD, {"user_id": user.id})).scalar_one()
 
 
-async def mark_read(session: AsyncSession, user: User, notification_ids: list[UUID] | None) -> None:
+async def set_notifications_read(
+    session: AsyncSession, user: User, notification_ids: list[UUID] | None
+) -> None:
     """Mark the given notifications of user, or all of them, as read. This also cancels their mail."""
     statement = (
         update(Notification)

@@ -6,7 +6,7 @@ import pytest
 from countersign.core.clock import get_now
 from countersign.notification_delivery.outbox import CLAIM_DURATION, send_due_mail
 from countersign.notifications.creation import MAIL_DELAY
-from countersign.notifications.queries import mark_read
+from countersign.notifications.queries import set_notifications_read
 from dev.ports import find_free_port
 from tests.flows.factories import create_pending_flow, decide_pending_step
 from tests.leave.api import LeaveApi
@@ -59,7 +59,7 @@ async def test_notification_is_mailed_once(session, manager, mail_server, run_ou
 
 async def test_read_notification_is_not_mailed(session, manager, mail_server, run_outbox):
     await notify_user(session, manager)
-    await mark_read(session, manager, None)
+    await set_notifications_read(session, manager, None)
 
     await run_outbox(MAIL_DELAY)
 

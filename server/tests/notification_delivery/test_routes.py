@@ -11,7 +11,7 @@ async def get_unread_count(client, user):
     return (await client.get("/notifications/unread-count", headers=get_auth_headers(user))).json()["count"]
 
 
-async def mark_read(client, user, notification_ids=None):
+async def set_notifications_read(client, user, notification_ids=None):
     await client.post("/notifications/read", json={"ids": notification_ids}, headers=get_auth_headers(user))
 
 
@@ -54,7 +54,7 @@ async def test_marking_one_read_leaves_the_others_unread(client, session, manage
     await notify_user(session, manager)
     items = (await list_notifications(client, manager))["items"]
 
-    await mark_read(client, manager, [items[0]["id"]])
+    await set_notifications_read(client, manager, [items[0]["id"]])
 
     assert await get_unread_count(client, manager) == 1
 
@@ -63,7 +63,7 @@ async def test_marking_all_read_affects_only_the_user(client, session, manager, 
     await notify_user(session, manager)
     await notify_user(session, employee)
 
-    await mark_read(client, manager)
+    await set_notifications_read(client, manager)
 
     assert (await get_unread_count(client, manager), await get_unread_count(client, employee)) == (0, 1)
 
@@ -72,14 +72,14 @@ async def test_notification_of_another_user_cannot_be_marked_read(client, sessio
     await notify_user(session, manager)
     [item] = (await list_notifications(client, manager))["items"]
 
-    await mark_read(client, employee, [item["id"]])
+    await set_notifications_read(client, employee, [item["id"]])
 
     assert await get_unread_count(client, manager) == 1
 
 
 async def test_creating_and_reading_publish_events_to_the_user(client, session, manager, published_events):
     await notify_user(session, manager)
-    await mark_read(client, manager)
+    await set_notifications_read(client, manager)
 
     assert [(event.type, event.recipient_ids) for event in published_events] == [
         (EventType.NOTIFICATION_CREATED, [manager.id]),

@@ -57,14 +57,14 @@ async def list_editable_forms(
         for draft in await session.scalars(select_drafts)
     }
     forms = [
-        EditableForm(form.id, form, _to_definition(form, version), drafts.pop(form.id, None))
+        EditableForm(form.id, form, build_draft_definition(form, version), drafts.pop(form.id, None))
         for form, version in await session.execute(select_forms)
     ]
     forms += [EditableForm(draft_id, draft_definition=definition) for draft_id, definition in drafts.items()]
     return sorted(forms, key=lambda form: form.definition.name.casefold())
 
 
-def _to_definition(form: Form, version: FormVersion) -> DraftDefinition:
+def build_draft_definition(form: Form, version: FormVersion) -> DraftDefinition:
     return DraftDefinition(
         name=form.name,
         description=form.description,
@@ -82,13 +82,13 @@ async def get_editable_form(session: AsyncSession, administrator: User, form_id:
     return forms[0]
 
 
-async def _lock_editable_form(session: AsyncSession, administrator: User, form_id: UUID) -> EditableForm:
+async def lock_editable_form(session: AsyncSession, administrator: User, form_id: UUID) -> EditableForm:
     # An advisory lock, because either the form's row or the draft's row may not exist yet.
     await acquire_advisory_lock(session, f"form_draft:{form_id}")
     return await get_editable_form(session, administrator, form_id)
 
 
-async def _store_draft(
+async def store_draft(
     session: AsyncSession, administrator: User, form_id: UUID, definition: DraftDefinition
 ) -> None:
     await session.merge(
@@ -100,13 +100,13 @@ async def _store_draft(
     )
 
 
-async def _delete_draft(session: AsyncSession, form_id: UUID) -> None:
+async def delete_draft(session: AsyncSession, form_id: UUID) -> None:
     await session.execute(delete(FormDraft).where(FormDraft.id == form_id))
 
 
 async def create_draft(session: AsyncSession, administrator: User, definition: DraftDefinition) -> UUID:
     form_id = uuid4()
-    await _store_draft(session, administrator, form_id, definition)
+    await store_draft(session, administrator, form_id, definition)
     record_change(session, administrator, "form.draft_created", form_id, name=definition.name)
     return form_id
 
@@ -116,7 +116,7 @@ async def edit_draft(
     session: AsyncSession, administrator: User, form_id: UUID
 ) -> AsyncIterator[DraftDefinition]:
     """Yield the definition to change in place, and store it unless the block raises."""
-    form = await _lock_editable_form(session, administrator, form_id)
+    form = await lock_editable_form(session, administrator, form_id)
     definition = form.definition.model_copy(deep=True)
     yield definition
 
@@ -124,9 +124,9 @@ async def edit_draft(
     if definition == form.definition:
         return
     if definition == form.published_definition:
-        await _delete_draft(session, form_id)
+        await delete_draft(session, form_id)
     else:
-        await _store_draft(session, administrator, form_id, definition)
+        await store_draft(session, administrator, form_id, definition)
     changed_parts = [name for name, value in definition if value != getattr(form.definition, name)]
     record_change(
         session, administrator, "form.draft_edited", form_id, name=definition.name, changed=changed_parts
@@ -134,15 +134,15 @@ async def edit_draft(
 
 
 async def discard_draft(session: AsyncSession, administrator: User, form_id: UUID) -> EditableForm:
-    form = await _lock_editable_form(session, administrator, form_id)
+    form = await lock_editable_form(session, administrator, form_id)
     if form.has_draft:
-        await _delete_draft(session, form_id)
+        await delete_draft(session, form_id)
         record_change(session, administrator, "form.draft_discarded", form_id, name=form.definition.name)
     return form
 
 
 async def publish_draft(session: AsyncSession, administrator: User, form_id: UUID, *, revision: str) -> Form:
-    form = await _lock_editable_form(session, administrator, form_id)
+    form = await lock_editable_form(session, administrator, form_id)
     form.definition.check_revision(revision)
     if not form.has_draft:
         raise RefusalError("There are no changes to publish.")
@@ -152,7 +152,7 @@ async def publish_draft(session: AsyncSession, administrator: User, form_id: UUI
         raise RefusalError("Add at least one approval step before you publish.")
 
     definition = FormDefinition(**dict(form.definition))
-    await _delete_draft(session, form_id)
+    await delete_draft(session, form_id)
     if form.published is None:
         return await create_form(session, administrator, definition, form_id=form_id)
     return await publish_form_version(session, administrator, form_id, definition)

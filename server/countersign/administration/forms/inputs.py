@@ -13,8 +13,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from countersign.administration.errors import RefusalError
 from countersign.administration.forms.definitions import DraftDefinition, ListAction, apply_list_action
 from countersign.administration.people.queries import resolve_person
-from countersign.administration.values import MAX_NAME_LENGTH, Name, clean_text
-from countersign.core.schemas import NameText
+from countersign.administration.values import Name, clean_text
+from countersign.core.schemas import MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH, NameText
 from countersign.forms.fields import (
     MAX_CHOICE_COUNT,
     MAX_COLUMN_COUNT,
@@ -37,7 +37,9 @@ def generate_key() -> str:
 
 class DetailsInput(BaseModel):
     name: Name
-    description: Annotated[str, StringConstraints(strip_whitespace=True, max_length=500)] = ""
+    description: Annotated[
+        str, StringConstraints(strip_whitespace=True, max_length=MAX_SHORT_TEXT_LENGTH)
+    ] = ""
     category: NameText
     icon: FormIcon
 
@@ -98,17 +100,17 @@ def build_field(*, key: str, field_type: str, field: FieldInput, columns: list[C
         "required": field.required,
     }
     if field_type in ("dropdown", "multiselect"):
-        attributes["choices"] = _parse_choices(field.choices)
+        attributes["choices"] = parse_choices(field.choices)
     if field_type == "date":
         if field.min and field.max and field.min > field.max:
             raise RefusalError("The latest date is before the earliest date.", field="max")
         attributes |= {"min": field.min, "max": field.max}
     if field_type == "table":
-        attributes["columns"] = _build_columns(columns)
+        attributes["columns"] = build_table_columns(columns)
     return FORM_FIELD.validate_python(attributes)
 
 
-def _parse_choices(text: str) -> list[str]:
+def parse_choices(text: str) -> list[str]:
     choices = list(dict.fromkeys(filter(None, map(clean_text, text.splitlines()))))
     if not 1 <= len(choices) <= MAX_CHOICE_COUNT:
         raise RefusalError(f"Enter 1 to {MAX_CHOICE_COUNT} choices, one on each line.", field="choices")
@@ -117,7 +119,7 @@ def _parse_choices(text: str) -> list[str]:
     return choices
 
 
-def _build_columns(columns: list[ColumnInput]) -> list[TableColumn]:
+def build_table_columns(columns: list[ColumnInput]) -> list[TableColumn]:
     labels = [clean_text(column.label) for column in columns]
     if not 1 <= len({column.key for column in columns}) == len(columns) <= MAX_COLUMN_COUNT:
         raise RefusalError(f"A table needs 1 to {MAX_COLUMN_COUNT} columns.", field="columns")
@@ -138,7 +140,7 @@ def format_amount_source(field_key: str, column_key: str | None) -> str:
 async def build_step(
     session: AsyncSession, administrator: User, definition: DraftDefinition, step: StepInput
 ) -> ChainStep:
-    condition = _build_condition(definition, step) if step.amount else None
+    condition = build_condition(definition, step) if step.amount else None
     if step.threshold.strip() and condition is None:
         raise RefusalError("Choose the amount to compare, or clear the threshold.", field="amount")
     if step.approver_kind == "manager":
@@ -147,17 +149,17 @@ async def build_step(
     return ChainStep(approver=approver.id, condition=condition)
 
 
-def _build_condition(definition: DraftDefinition, step: StepInput) -> StepCondition:
+def build_condition(definition: DraftDefinition, step: StepInput) -> StepCondition:
     sources = {format_amount_source(*source): source for source in definition.get_amount_labels()}
     if step.amount not in sources:
         raise RefusalError("Choose an amount from the list.", field="amount")
     field_key, column_key = sources[step.amount]
     return StepCondition(
-        field_key=field_key, column_key=column_key, threshold=_parse_threshold(step.threshold)
+        field_key=field_key, column_key=column_key, threshold=parse_threshold(step.threshold)
     )
 
 
-def _parse_threshold(text: str) -> Decimal:
+def parse_threshold(text: str) -> Decimal:
     refusal = RefusalError("Enter an amount such as 1500 or 1,500.50.", field="threshold")
     if not re.fullmatch(r"[\d.,]+", text.strip()):
         raise refusal

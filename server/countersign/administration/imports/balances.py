@@ -67,11 +67,11 @@ async def plan_balances(session: AsyncSession, administrator: User, upload: Uplo
     plan.previous = await load_balances(session, administrator, {key.year for key in entries})
     for key, (row, user, leave_type) in entries.items():
         with plan.collect_problem(row):
-            _add_change(plan, key, row, user, leave_type)
+            add_change(plan, key, row, user, leave_type)
     return plan
 
 
-def _add_change(plan: BalancePlan, key: BalanceKey, row: Row, user: User, leave_type: LeaveType) -> None:
+def add_change(plan: BalancePlan, key: BalanceKey, row: Row, user: User, leave_type: LeaveType) -> None:
     days = parse_days(row.cells["days"])
     previous = plan.previous.get(key)
     if previous and previous.entitled == days:

@@ -28,7 +28,7 @@ def read_calendar_table(content: bytes, year: int, time_zone: ZoneInfo) -> Table
     if not events:
         raise UnreadableFileError(UNREADABLE_MESSAGE)
     replaced_occurrences = {
-        (event.uid, _to_date(event.decoded("RECURRENCE-ID"), time_zone))
+        (event.uid, get_local_date(event.decoded("RECURRENCE-ID"), time_zone))
         for event in events
         if "RECURRENCE-ID" in event
     }
@@ -36,7 +36,7 @@ def read_calendar_table(content: bytes, year: int, time_zone: ZoneInfo) -> Table
     for event_number, event in enumerate(events, start=1):
         name = clean_text(str(event.get("SUMMARY", "")))
         try:
-            days = sorted(set(_list_event_days(event, year, time_zone, replaced_occurrences)))
+            days = sorted(set(list_event_days(event, year, time_zone, replaced_occurrences)))
         except (ValueError, TypeError, OverflowError) as error:
             raise UnreadableFileError(
                 f"Event {event_number} (“{name}”) has a date or repeat rule that cannot be read."
@@ -49,43 +49,43 @@ def read_calendar_table(content: bytes, year: int, time_zone: ZoneInfo) -> Table
     return Table(rows=rows)
 
 
-def _to_local_time(value: date, time_zone: ZoneInfo) -> datetime:
+def get_local_time(value: date, time_zone: ZoneInfo) -> datetime:
     """A UTC time says nothing about the local day, so it is converted. Any other value is local already."""
     if not isinstance(value, datetime):
         return datetime.combine(value, time.min)
     return value.astimezone(time_zone) if value.tzname() == "UTC" else value
 
 
-def _to_date(value: date, time_zone: ZoneInfo) -> date:
-    return _to_local_time(value, time_zone).date()
+def get_local_date(value: date, time_zone: ZoneInfo) -> date:
+    return get_local_time(value, time_zone).date()
 
 
-def _list_event_days(
+def list_event_days(
     event: Event, year: int, time_zone: ZoneInfo, replaced_occurrences: set[tuple[str, date]]
 ) -> Iterator[date]:
     if event.get("STATUS") == "CANCELLED":
         return
-    first_day = _to_date(event.start, time_zone)
-    starts = {first_day, *(_to_date(start, time_zone) for start, _ in event.rdates)}
+    first_day = get_local_date(event.start, time_zone)
+    starts = {first_day, *(get_local_date(start, time_zone) for start, _ in event.rdates)}
     for rule in event.rrules:
-        starts.update(_expand_rule(rule, first_day, year))
-    starts.difference_update(_to_date(start, time_zone) for start in event.exdates)
-    day_count = _count_event_days(event, time_zone)
+        starts.update(expand_rule(rule, first_day, year))
+    starts.difference_update(get_local_date(start, time_zone) for start in event.exdates)
+    day_count = count_event_days(event, time_zone)
     for start in starts:
         if "RECURRENCE-ID" in event or (event.uid, start) not in replaced_occurrences:
             days = (start + timedelta(days=offset) for offset in range(day_count))
             yield from (day for day in days if day.year == year)
 
 
-def _count_event_days(event: Event, time_zone: ZoneInfo) -> int:
-    end = _to_local_time(event.end, time_zone)
+def count_event_days(event: Event, time_zone: ZoneInfo) -> int:
+    end = get_local_time(event.end, time_zone)
     # DTEND is exclusive, so an event that ends at midnight does not cover that day.
     ends_during_day = end.time() != time.min
-    day_count = (end.date() - _to_date(event.start, time_zone)).days + ends_during_day
+    day_count = (end.date() - get_local_date(event.start, time_zone)).days + ends_during_day
     return min(max(day_count, 1), MAX_EVENT_DAY_COUNT)
 
 
-def _expand_rule(rule: vRecur, first_day: date, year: int) -> Iterator[date]:
+def expand_rule(rule: vRecur, first_day: date, year: int) -> Iterator[date]:
     if rule.get("FREQ") not in (["YEARLY"], ["MONTHLY"], ["WEEKLY"], ["DAILY"]):
         raise ValueError(f"FREQ={rule.get('FREQ')} does not describe whole days")
     if rule.get("INTERVAL", [1])[0] < 1:

@@ -11,7 +11,8 @@ from countersign.administration.errors import RefusalError
 from countersign.administration.imports.plans import Change, Plan, Upload
 from countersign.administration.imports.tables import Column, check_cells_are_filled
 from countersign.administration.leave.holidays import list_year_holidays
-from countersign.administration.values import MAX_NAME_LENGTH, infer_date_order, parse_date
+from countersign.administration.values import infer_date_order, parse_date
+from countersign.core.schemas import MAX_NAME_LENGTH
 from countersign.leave.holidays import add_holidays
 from countersign.users.models import User
 
@@ -32,10 +33,10 @@ async def plan_holidays(session: AsyncSession, administrator: User, upload: Uplo
     existing_dates = {
         holiday.date for holiday in await list_year_holidays(session, administrator, upload.year)
     }
-    return await asyncio.to_thread(_build_plan, upload, existing_dates)
+    return await asyncio.to_thread(build_plan, upload, existing_dates)
 
 
-def _build_plan(upload: Upload, existing_dates: set[date]) -> HolidayPlan:
+def build_plan(upload: Upload, existing_dates: set[date]) -> HolidayPlan:
     plan = HolidayPlan()
     date_order = upload.date_order or infer_date_order(row.cells["date"] for row in upload.table.rows)
     for row in upload.table.rows:

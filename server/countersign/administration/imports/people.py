@@ -76,14 +76,14 @@ async def plan_people(session: AsyncSession, administrator: User, upload: Upload
         select(User.email).where(~is_own, User.email == any_(literal(emails, ARRAY(Text))))
     )
     # Validating thousands of addresses takes seconds, which would stall the event loop.
-    return await asyncio.to_thread(_build_plan, upload.table.rows, users, set(foreign_emails))
+    return await asyncio.to_thread(build_plan, upload.table.rows, users, set(foreign_emails))
 
 
 async def import_people(session: AsyncSession, administrator: User, upload: Upload) -> int:
     """Return the number of rows that changed something."""
     plan = await plan_people(session, administrator, upload)
     plan.check_no_problems()
-    await _insert_accounts(session, administrator, plan.new_accounts)
+    await insert_accounts(session, administrator, plan.new_accounts)
     async with change_approvers(session, administrator):
         await update_users(
             session, administrator, {user: vars(new) for user, new in plan.updated_accounts.items()}
@@ -91,7 +91,7 @@ async def import_people(session: AsyncSession, administrator: User, upload: Uplo
     return len(plan.changes)
 
 
-async def _insert_accounts(session: AsyncSession, administrator: User, accounts: list[Account]) -> None:
+async def insert_accounts(session: AsyncSession, administrator: User, accounts: list[Account]) -> None:
     accounts_by_id: dict[UUID | None, Account] = {account.id: account for account in accounts}
     # Each manager is inserted before their reports, which the foreign key requires.
     sorted_ids = TopologicalSorter({account.id: [account.manager_id] for account in accounts}).static_order()
@@ -108,14 +108,14 @@ async def _insert_accounts(session: AsyncSession, administrator: User, accounts:
     await record_changes(session, administrator, "user.created", audited_changes)
 
 
-def _to_account(user: User) -> Account:
+def build_account(user: User) -> Account:
     return Account(user.id, user.email, user.name, user.manager_id, user.role, user.language, user.is_active)
 
 
-def _build_plan(rows: list[Row], users: Sequence[User], foreign_emails: set[str]) -> PeoplePlan:
+def build_plan(rows: list[Row], users: Sequence[User], foreign_emails: set[str]) -> PeoplePlan:
     plan = PeoplePlan()
     users_by_email = {user.email: user for user in users}
-    accounts = {user.email: _to_account(user) for user in users}
+    accounts = {user.email: build_account(user) for user in users}
     rows_by_email: dict[str, Row] = {}
     for row in rows:
         with plan.collect_problem(row):
@@ -126,17 +126,17 @@ def _build_plan(rows: list[Row], users: Sequence[User], foreign_emails: set[str]
                 raise ValueError(f"An account in another organization already uses {email}.")
             rows_by_email[email] = row
             account = accounts.setdefault(email, Account(uuid4(), email))
-            accounts[email] = _read_account(row.cells, account, is_new=email not in users_by_email)
-    _assign_managers(plan, rows_by_email, accounts)
-    _check_an_administrator_remains(plan, rows_by_email, users, accounts)
+            accounts[email] = read_account(row.cells, account, is_new=email not in users_by_email)
+    assign_managers(plan, rows_by_email, accounts)
+    check_an_administrator_remains(plan, rows_by_email, users, accounts)
 
     names_by_id = {account.id: account.name for account in accounts.values()}
     for email, row in rows_by_email.items():
-        _add_change(plan, row, users_by_email.get(email), accounts[email], names_by_id)
+        add_change(plan, row, users_by_email.get(email), accounts[email], names_by_id)
     return plan
 
 
-def _read_account(cells: dict[str, str], account: Account, *, is_new: bool) -> Account:
+def read_account(cells: dict[str, str], account: Account, *, is_new: bool) -> Account:
     name = cells.get("name") or f"{cells.get('first_name', '')} {cells.get('last_name', '')}".strip()
     if is_new or name not in ("", clean_text(account.name)):
         account = replace(account, name=parse_name(name))
@@ -153,7 +153,7 @@ def _read_account(cells: dict[str, str], account: Account, *, is_new: bool) -> A
     return account
 
 
-def _assign_managers(plan: Plan, rows_by_email: dict[str, Row], accounts: dict[str, Account]) -> None:
+def assign_managers(plan: Plan, rows_by_email: dict[str, Row], accounts: dict[str, Account]) -> None:
     accounts_by_reference: dict[str, list[Account]] = defaultdict(list)
     for account in accounts.values():
         for reference in {account.email.casefold(), account.name.casefold()}:
@@ -161,7 +161,7 @@ def _assign_managers(plan: Plan, rows_by_email: dict[str, Row], accounts: dict[s
     for email, row in rows_by_email.items():
         if "manager" in row.cells:
             with plan.collect_problem(row):
-                manager_id = _find_manager_id(row.cells["manager"], accounts_by_reference)
+                manager_id = find_manager_id(row.cells["manager"], accounts_by_reference)
                 accounts[email] = replace(accounts[email], manager_id=manager_id)
 
     manager_ids = {account.id: account.manager_id for account in accounts.values()}
@@ -173,7 +173,7 @@ def _assign_managers(plan: Plan, rows_by_email: dict[str, Row], accounts: dict[s
     ]
 
 
-def _find_manager_id(reference: str, accounts_by_reference: dict[str, list[Account]]) -> UUID | None:
+def find_manager_id(reference: str, accounts_by_reference: dict[str, list[Account]]) -> UUID | None:
     if not reference:
         return None
     matches = accounts_by_reference[reference.casefold()]
@@ -184,7 +184,7 @@ def _find_manager_id(reference: str, accounts_by_reference: dict[str, list[Accou
     return matches[0].id
 
 
-def _check_an_administrator_remains(
+def check_an_administrator_remains(
     plan: Plan, rows_by_email: dict[str, Row], users: Sequence[User], accounts: dict[str, Account]
 ) -> None:
     # A new account has no password yet, so it cannot stand in for the existing administrators.
@@ -196,10 +196,10 @@ def _check_an_administrator_remains(
         ]
 
 
-def _add_change(
+def add_change(
     plan: PeoplePlan, row: Row, user: User | None, account: Account, names_by_id: dict[UUID, str]
 ) -> None:
-    previous = _to_account(user) if user else Account(account.id, account.email, account.name)
+    previous = build_account(user) if user else Account(account.id, account.email, account.name)
     if user is None:
         plan.new_accounts.append(account)
     elif account != previous:

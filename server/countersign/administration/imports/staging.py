@@ -18,9 +18,10 @@ from countersign.administration.imports.calendars import read_calendar_table
 from countersign.administration.imports.plans import ImportKind, Plan, Upload
 from countersign.administration.imports.tables import MAX_FILE_BYTES, Table, read_csv_table, read_xlsx_table
 from countersign.administration.models import StagedImport
-from countersign.administration.values import MAX_NAME_LENGTH, DateOrder, Year
+from countersign.administration.values import DateOrder, Year
 from countersign.core.clock import get_now
 from countersign.core.errors import NotFoundError
+from countersign.core.schemas import MAX_NAME_LENGTH
 from countersign.users.models import User
 
 STAGED_IMPORT_LIFETIME = timedelta(days=1)

@@ -70,7 +70,7 @@ def decode_text(content: bytes) -> str:
 
 def read_csv_table(content: bytes, columns: Sequence[Column]) -> Table:
     text = decode_text(content)
-    return _find_table((_read_csv_rows(text, delimiter) for delimiter in CSV_DELIMITERS), columns)
+    return find_table((read_csv_rows(text, delimiter) for delimiter in CSV_DELIMITERS), columns)
 
 
 def read_xlsx_table(content: bytes, columns: Sequence[Column]) -> Table:
@@ -85,7 +85,7 @@ def read_xlsx_table(content: bytes, columns: Sequence[Column]) -> Table:
             for sheet in workbook.worksheets
             if sheet.sheet_state == "visible"
         )
-        return _find_table(map(_read_sheet_rows, sheets), columns)
+        return find_table(map(read_sheet_rows, sheets), columns)
     # openpyxl has no error type of its own for a damaged workbook.
     except (BadZipFile, ZlibError, ParseError, LookupError, ValueError, TypeError, OSError) as error:
         raise UnreadableFileError(
@@ -93,7 +93,7 @@ def read_xlsx_table(content: bytes, columns: Sequence[Column]) -> Table:
         ) from error
 
 
-def _read_csv_rows(text: str, delimiter: str) -> Iterator[NumberedCells]:
+def read_csv_rows(text: str, delimiter: str) -> Iterator[NumberedCells]:
     # The appended blank line is an empty last row, unless an open quote swallows it with the rows before it.
     reader = csv.reader(io.StringIO(text + "\n\n", newline=""), delimiter=delimiter, skipinitialspace=True)
     row_number = 0
@@ -107,12 +107,12 @@ def _read_csv_rows(text: str, delimiter: str) -> Iterator[NumberedCells]:
         raise UnreadableFileError(f"Row {row_number} has a quote that is never closed.")
 
 
-def _read_sheet_rows(rows: Iterable[Sequence[object]]) -> Iterator[NumberedCells]:
+def read_sheet_rows(rows: Iterable[Sequence[object]]) -> Iterator[NumberedCells]:
     for row_number, values in enumerate(rows, start=1):
-        yield row_number, ["" if value is None else _format_cell(value) for value in values]
+        yield row_number, ["" if value is None else format_cell(value) for value in values]
 
 
-def _format_cell(value: object) -> str:
+def format_cell(value: object) -> str:
     if isinstance(value, datetime):
         return value.date().isoformat()
     if isinstance(value, float):
@@ -121,29 +121,29 @@ def _format_cell(value: object) -> str:
     return clean_text(unescape_formula(str(value)))
 
 
-def _find_table(candidates: Iterable[Iterator[NumberedCells]], columns: Sequence[Column]) -> Table:
+def find_table(candidates: Iterable[Iterator[NumberedCells]], columns: Sequence[Column]) -> Table:
     """Read the first of `candidates` (sheets, or one text split by each delimiter) that has the header."""
     required_columns = [column for column in columns if column.is_required]
     keys_by_header = {
-        _normalize_header(header): column.key
+        normalize_header(header): column.key
         for column in columns
         for header in (column.label, *column.aliases)
     }
     for rows in candidates:
         for row_number, headers in islice(rows, HEADER_SEARCH_ROW_COUNT):
-            keys = [keys_by_header.get(_normalize_header(header)) for header in headers]
+            keys = [keys_by_header.get(normalize_header(header)) for header in headers]
             if all(column.key in keys for column in required_columns):
-                _check_unique_headers(row_number, headers, keys)
-                return _read_body(rows, headers, keys)
+                check_unique_headers(row_number, headers, keys)
+                return read_body(rows, headers, keys)
     labels = ", ".join(f"“{column.label}”" for column in required_columns)
     raise UnreadableFileError(f"No header row was found. The file needs a row with the headings {labels}.")
 
 
-def _normalize_header(header: str) -> str:
+def normalize_header(header: str) -> str:
     return re.sub(r"[\W_]", "", header.casefold())
 
 
-def _check_unique_headers(row_number: int, headers: list[str], keys: list[str | None]) -> None:
+def check_unique_headers(row_number: int, headers: list[str], keys: list[str | None]) -> None:
     for index, key in enumerate(keys):
         if key and keys.index(key) != index:
             raise UnreadableFileError(
@@ -152,7 +152,7 @@ def _check_unique_headers(row_number: int, headers: list[str], keys: list[str | 
             )
 
 
-def _read_body(rows: Iterator[NumberedCells], headers: list[str], keys: list[str | None]) -> Table:
+def read_body(rows: Iterator[NumberedCells], headers: list[str], keys: list[str | None]) -> Table:
     body: list[Row] = []
     for row_number, cells in rows:
         if not any(cells) or cells == headers:

@@ -72,13 +72,13 @@ async def deactivate_person(
         await end_user_sessions(session, user)
         user.is_active = False
         duties = await get_duties(session, administrator, user)
-        await _move_reports(session, administrator, user, duties.reports, choices.new_manager)
+        await move_reports(session, administrator, user, duties.reports, choices.new_manager)
         if duties.needs_successor:
-            details = await _hand_over_approvals(session, administrator, user, duties, choices.successor)
+            details = await hand_over_approvals(session, administrator, user, duties, choices.successor)
     record_change(session, administrator, "user.deactivated", user.id, **details)
 
 
-async def _move_reports(
+async def move_reports(
     session: AsyncSession, administrator: User, user: User, reports: Sequence[User], reference: str
 ) -> None:
     manager_id = None
@@ -94,7 +94,7 @@ async def _move_reports(
     )
 
 
-async def _hand_over_approvals(
+async def hand_over_approvals(
     session: AsyncSession, administrator: User, user: User, duties: Duties, reference: str
 ) -> dict[str, object]:
     successor = await resolve_person(session, administrator, reference, field="successor")

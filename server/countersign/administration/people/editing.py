@@ -47,12 +47,12 @@ async def is_last_administrator(session: AsyncSession, user: User) -> bool:
 
 async def add_person(session: AsyncSession, administrator: User, person: PersonInput) -> User:
     await lock_administration(session, administrator)
-    await _check_email_is_unused(session, person.email)
+    await check_email_is_unused(session, person.email)
     user = User(
         organization_id=administrator.organization_id,
         name=person.name,
         email=person.email,
-        manager_id=await _resolve_manager_id(session, administrator, person.manager),
+        manager_id=await resolve_manager_id(session, administrator, person.manager),
         role=choose_role(Role.EMPLOYEE, is_administrator=person.is_administrator),
         language=person.language,
     )
@@ -76,7 +76,7 @@ async def update_person(
     await lock_administration(session, administrator)
     user = await get_user(session, administrator, user_id)
     if person.email != user.email:
-        await _check_email_is_unused(session, person.email)
+        await check_email_is_unused(session, person.email)
     if not person.is_administrator and await is_last_administrator(session, user):
         raise RefusalError(LAST_ADMINISTRATOR_MESSAGE, field="is_administrator")
 
@@ -84,7 +84,7 @@ async def update_person(
     current_manager = await session.get(User, user.manager_id) if user.manager_id else None
     manager_id = user.manager_id
     if current_manager is None or extract_email(person.manager) != current_manager.email:
-        manager_id = await _resolve_manager_id(session, administrator, person.manager)
+        manager_id = await resolve_manager_id(session, administrator, person.manager)
     if manager_id != user.manager_id:
         await check_no_cycle(session, administrator, {user.id: manager_id}, field="manager")
 
@@ -119,12 +119,12 @@ async def update_users(
         await refresh_search_text(session, renamed_ids)
 
 
-async def _check_email_is_unused(session: AsyncSession, email: str) -> None:
+async def check_email_is_unused(session: AsyncSession, email: str) -> None:
     if await find_user_by_email(session, email):
         raise RefusalError("Another account already uses this email address.", field="email")
 
 
-async def _resolve_manager_id(session: AsyncSession, administrator: User, reference: str) -> UUID | None:
+async def resolve_manager_id(session: AsyncSession, administrator: User, reference: str) -> UUID | None:
     if not reference.strip():
         return None
     return (await resolve_person(session, administrator, reference, field="manager")).id

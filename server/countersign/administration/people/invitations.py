@@ -35,7 +35,7 @@ BATCH_TIMEOUT_SECONDS = 5
 IS_INVITABLE = User.is_active & HAS_NO_OWN_PASSWORD
 
 
-def _select_user_ids(administrator: User, condition: ColumnElement[bool]) -> Select[UUID]:
+def select_user_ids(administrator: User, condition: ColumnElement[bool]) -> Select[UUID]:
     return (
         select(User.id)
         .outerjoin(Invitation, Invitation.user_id == User.id)
@@ -43,35 +43,35 @@ def _select_user_ids(administrator: User, condition: ColumnElement[bool]) -> Sel
     )
 
 
-def _needs_invitation() -> ColumnElement[bool]:
+def build_uninvited_condition() -> ColumnElement[bool]:
     return build_status_expression().in_(
         [AccountStatus.NOT_INVITED, AccountStatus.INVITATION_EXPIRED, AccountStatus.INVITATION_REFUSED]
     )
 
 
 async def count_uninvited_people(session: AsyncSession, administrator: User) -> int:
-    user_ids = _select_user_ids(administrator, _needs_invitation())
+    user_ids = select_user_ids(administrator, build_uninvited_condition())
     return await session.scalar(select(func.count()).select_from(user_ids.subquery())) or 0
 
 
 async def invite_everyone(session: AsyncSession, administrator: User) -> int:
     """Queue an invitation for each person who has no usable password, and return their count."""
-    count = await _queue_invitations(session, administrator, _needs_invitation())
+    count = await queue_invitations(session, administrator, build_uninvited_condition())
     if count:
         record_change(session, administrator, "invitations.requested", None, people=count)
     return count
 
 
 async def invite_person(session: AsyncSession, administrator: User, user: User) -> None:
-    if not await _queue_invitations(session, administrator, User.id == user.id):
+    if not await queue_invitations(session, administrator, User.id == user.id):
         raise RefusalError(f"{user.name} already has a password, or is deactivated.")
     record_change(session, administrator, "invitation.requested", user.id)
 
 
-async def _queue_invitations(
+async def queue_invitations(
     session: AsyncSession, administrator: User, condition: ColumnElement[bool]
 ) -> int:
-    rows = _select_user_ids(administrator, condition).add_columns(literal(administrator.id, Uuid))
+    rows = select_user_ids(administrator, condition).add_columns(literal(administrator.id, Uuid))
     user_ids = await session.scalars(
         insert(Invitation)
         .from_select([Invitation.user_id, Invitation.requested_by_id], rows)
@@ -94,7 +94,7 @@ async def send_queued_invitations(session: AsyncSession, settings: Settings) -> 
     )
     while time.monotonic() < deadline and (invitation := await session.scalar(next_invitation)):
         try:
-            await _send_invitation(session, settings, invitation)
+            await send_invitation(session, settings, invitation)
         except (SMTPRecipientsRefused, SMTPDataError, SMTPNotSupported):
             invitation.refused_at = get_now()
         else:
@@ -102,7 +102,7 @@ async def send_queued_invitations(session: AsyncSession, settings: Settings) -> 
         await session.commit()
 
 
-async def _send_invitation(session: AsyncSession, settings: Settings, invitation: Invitation) -> None:
+async def send_invitation(session: AsyncSession, settings: Settings, invitation: Invitation) -> None:
     select_invitee = select(User).where(User.id == invitation.user_id, IS_INVITABLE)
     user = await session.scalar(select_invitee)
     if user is None:

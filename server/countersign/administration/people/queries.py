@@ -64,7 +64,7 @@ def build_status_expression() -> ColumnElement[str]:
     )
 
 
-async def _fetch_people(
+async def load_people(
     session: AsyncSession, administrator: User, *conditions: ColumnElement[bool], limit: int
 ) -> list[Person]:
     rows = await session.execute(
@@ -92,7 +92,7 @@ async def list_people(
         conditions.append(matches_name_or_email(search_text))
     if parameters.cursor:
         conditions.append(tuple_(User.name, User.id) > decode_cursor(parameters.cursor, TEXT_CURSOR))
-    people = await _fetch_people(session, administrator, *conditions, limit=parameters.row_limit)
+    people = await load_people(session, administrator, *conditions, limit=parameters.row_limit)
     return build_page(
         people,
         parameters,
@@ -102,7 +102,7 @@ async def list_people(
 
 
 async def get_person(session: AsyncSession, administrator: User, user_id: UUID) -> Person:
-    people = await _fetch_people(session, administrator, User.id == user_id, limit=1)
+    people = await load_people(session, administrator, User.id == user_id, limit=1)
     if not people:
         raise NotFoundError
     return people[0]
@@ -147,7 +147,7 @@ async def resolve_person(session: AsyncSession, administrator: User, reference: 
     reference = clean_text(reference)
     if not reference:
         raise RefusalError("Choose a person.", field=field)
-    matches = await _fetch_people(
+    matches = await load_people(
         session,
         administrator,
         CONDITIONS_BY_FILTER[PeopleFilter.CURRENT],

@@ -61,16 +61,16 @@ async def list_audit_records(
     ids = {
         UUID(text) for entry in entries for text in UUID_PATTERN.findall(f"{entry.target_id} {entry.details}")
     }
-    names = await _load_names(session, administrator, ids)
+    names = await load_names(session, administrator, ids)
     return build_page(
         entries,
         parameters,
-        build_item=lambda entry: _describe_entry(entry, names),
+        build_item=lambda entry: describe_entry(entry, names),
         get_sort_key=lambda entry: (entry.created_at, entry.id),
     )
 
 
-async def _load_names(session: AsyncSession, administrator: User, ids: set[UUID]) -> dict[str, str]:
+async def load_names(session: AsyncSession, administrator: User, ids: set[UUID]) -> dict[str, str]:
     leave_name = select(func.concat("Leave of ", User.name)).where(User.id == LeaveRequest.user_id)
     name_expressions = (
         (User, User.name),
@@ -88,31 +88,31 @@ async def _load_names(session: AsyncSession, administrator: User, ids: set[UUID]
     return {str(row_id): name for row_id, name in await session.execute(union_all(*selects))}
 
 
-def _describe_entry(entry: AuditEntry, names: Mapping[str, str]) -> AuditRecord:
+def describe_entry(entry: AuditEntry, names: Mapping[str, str]) -> AuditRecord:
     return AuditRecord(
         created_at=entry.created_at,
         actor=entry.actor,
         title=re.sub(r"[._]", " ", entry.action).capitalize(),
         target_id=entry.target_id,
         subject=names.get(str(entry.target_id)),
-        details=list(_describe_details(entry.details, names)),
+        details=list(describe_details(entry.details, names)),
     )
 
 
-def _describe_details(details: Mapping[str, object], names: Mapping[str, str]) -> Iterator[str]:
+def describe_details(details: Mapping[str, object], names: Mapping[str, str]) -> Iterator[str]:
     for key, value in details.items():
         is_unnamed_id = isinstance(value, str) and UUID_PATTERN.fullmatch(value) and value not in names
         if value is not None and not is_unnamed_id:
             label = to_snake(key).removeprefix("is_").removesuffix("_id").replace("_", " ").capitalize()
-            yield f"{label}: {_describe_value(value, names)}"
+            yield f"{label}: {describe_value(value, names)}"
 
 
-def _describe_value(value: object, names: Mapping[str, str]) -> str:
+def describe_value(value: object, names: Mapping[str, str]) -> str:
     match value:
         case {"from": previous, "to": current}:
-            return f"{_describe_value(previous, names)} → {_describe_value(current, names)}"
+            return f"{describe_value(previous, names)} → {describe_value(current, names)}"
         case list():
-            return ", ".join(_describe_value(item, names) for item in value) or "none"
+            return ", ".join(describe_value(item, names) for item in value) or "none"
         case bool():
             return "yes" if value else "no"
         case None:

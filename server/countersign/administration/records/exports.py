@@ -38,7 +38,7 @@ class PeriodInput(BaseModel):
     end: TypedDate
 
 
-async def _stream_rows(session: AsyncSession, statement: Select[*Columns]) -> AsyncIterator[Row[*Columns]]:
+async def stream_rows(session: AsyncSession, statement: Select[*Columns]) -> AsyncIterator[Row[*Columns]]:
     result = await session.stream(statement.execution_options(yield_per=BATCH_ROW_COUNT))
     # Iterating over the result itself would switch greenlets for every row.
     async for batch in result.partitions():
@@ -46,7 +46,7 @@ async def _stream_rows(session: AsyncSession, statement: Select[*Columns]) -> As
             yield row
 
 
-def _format_boolean(value: object) -> str:
+def format_boolean(value: object) -> str:
     return "Yes" if value else "No"
 
 
@@ -54,12 +54,12 @@ def export_people(session: AsyncSession, administrator: User) -> CsvChunks:
     """The headers are those of the people import, so that the file imports again with no change."""
     record_change(session, administrator, "people.exported", None)
     header = ["Name", "Email", "Manager", "Administrator", "Language", "Active"]
-    return stream_csv(header, _read_people(session, administrator))
+    return stream_csv(header, read_people(session, administrator))
 
 
-async def _read_people(session: AsyncSession, administrator: User) -> Rows:
+async def read_people(session: AsyncSession, administrator: User) -> Rows:
     manager = aliased(User)
-    rows = _stream_rows(
+    rows = stream_rows(
         session,
         select(User.name, User.email, manager.email, User.role, User.language, User.is_active)
         .outerjoin(manager, manager.id == User.manager_id)
@@ -67,14 +67,14 @@ async def _read_people(session: AsyncSession, administrator: User) -> Rows:
         .order_by(User.name, User.id),
     )
     async for name, email, manager_email, role, language, is_active in rows:
-        is_administrator = _format_boolean(role is Role.ADMIN)
+        is_administrator = format_boolean(role is Role.ADMIN)
         yield [
             name,
             email,
             manager_email,
             is_administrator,
             LANGUAGE_NAMES[language],
-            _format_boolean(is_active),
+            format_boolean(is_active),
         ]
 
 
@@ -83,13 +83,13 @@ def export_leave(session: AsyncSession, administrator: User, period: PeriodInput
         raise RefusalError("The period ends before it starts.", field="end")
     record_change(session, administrator, "leave.exported", None, start=period.start, end=period.end)
     header = ["Name", "Email", "Leave type", "First day", "Last day", "Days in period", "Days in total"]
-    return stream_csv(header, _read_leave(session, administrator, period))
+    return stream_csv(header, read_leave(session, administrator, period))
 
 
-async def _read_leave(session: AsyncSession, administrator: User, period: PeriodInput) -> Rows:
+async def read_leave(session: AsyncSession, administrator: User, period: PeriodInput) -> Rows:
     # A request has a maximum length, which gives the index on start_date a lower bound.
     earliest_start = period.start - timedelta(days=MAX_RANGE_DAY_COUNT)
-    rows = _stream_rows(
+    rows = stream_rows(
         session,
         select(User.name, User.email, LeaveType.name, LeaveRequest)
         .join(LeaveRequest.requester)
@@ -128,17 +128,17 @@ class ValueColumn:
         if isinstance(field, NumberField):
             return parse_number(value)
         if isinstance(value, list):
-            return "\n".join(_format_item(field, item) for item in value)
-        return _format_boolean(value) if isinstance(value, bool) else value
+            return "\n".join(format_item(field, item) for item in value)
+        return format_boolean(value) if isinstance(value, bool) else value
 
 
-def _format_item(field: FormField | None, item: str | dict[str, str]) -> str:
+def format_item(field: FormField | None, item: str | dict[str, str]) -> str:
     if isinstance(field, TableField) and isinstance(item, dict):
         return " | ".join(item.get(column.key, "") for column in field.columns)
     return str(item)
 
 
-def _list_value_columns(versions: Sequence[FormVersion]) -> list[ValueColumn]:
+def list_value_columns(versions: Sequence[FormVersion]) -> list[ValueColumn]:
     """Return the columns of every version. The first version in `versions` that has one names it."""
     columns: dict[tuple[str, str | None], ValueColumn] = {}
     for field in (field for version in versions for field in version.fields):
@@ -158,13 +158,13 @@ async def export_completed_flows(
     record_change(session, administrator, "form.flows_exported", form.id)
     select_versions = select(FormVersion).where(FormVersion.form_id == form.id)
     versions = (await session.scalars(select_versions.order_by(FormVersion.version.desc()))).all()
-    columns = _list_value_columns(versions)
+    columns = list_value_columns(versions)
     header = ["Number", "Name", "Email", "Submitted", "Completed", *(column.heading for column in columns)]
     time_zone = ZoneInfo(administrator.organization.time_zone)
-    return form, stream_csv(header, _read_flows(session, form, versions, columns, time_zone))
+    return form, stream_csv(header, read_flows(session, form, versions, columns, time_zone))
 
 
-async def _read_flows(
+async def read_flows(
     session: AsyncSession,
     form: Form,
     versions: Sequence[FormVersion],
@@ -177,7 +177,7 @@ async def _read_flows(
     fields = {(version.version, field.key): field for version in versions for field in version.fields}
     # Inlined, because a prepared statement with a bound status cannot use the partial index.
     is_completed = Flow.status == literal(FlowStatus.COMPLETED.value, literal_execute=True)
-    rows = _stream_rows(
+    rows = stream_rows(
         session,
         select(
             Flow.number,

@@ -45,7 +45,7 @@ class ReassignmentInput(BaseModel):
     assigned_at: AwareDatetime
 
 
-async def _fetch_pending_flows(
+async def load_pending_flows(
     session: AsyncSession, administrator: User, *conditions: ColumnElement[bool], limit: int
 ) -> list[PendingFlow]:
     result = await session.execute(
@@ -86,7 +86,7 @@ async def list_pending_flows(
     conditions = []
     if parameters.cursor:
         conditions.append(tuple_(Flow.submitted_at, Flow.id) > decode_cursor(parameters.cursor, TIME_CURSOR))
-    flows = await _fetch_pending_flows(session, administrator, *conditions, limit=parameters.row_limit)
+    flows = await load_pending_flows(session, administrator, *conditions, limit=parameters.row_limit)
     return build_page(
         flows,
         parameters,
@@ -96,7 +96,7 @@ async def list_pending_flows(
 
 
 async def get_pending_flow(session: AsyncSession, administrator: User, flow_id: UUID) -> PendingFlow:
-    flows = await _fetch_pending_flows(session, administrator, Flow.id == flow_id, limit=1)
+    flows = await load_pending_flows(session, administrator, Flow.id == flow_id, limit=1)
     if not flows:
         raise NotFoundError
     return flows[0]
