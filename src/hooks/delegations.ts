@@ -7,7 +7,7 @@ import { queryKeys } from './queryKeys';
 
 export function useDelegationOverview() {
   return useQuery({
-    queryKey: [...queryKeys.delegations, 'overview'],
+    queryKey: queryKeys.delegationOverview,
     queryFn: fetchDelegationOverview,
   });
 }

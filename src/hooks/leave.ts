@@ -19,7 +19,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 export function useLeaveOverview() {
   return useQuery({
-    queryKey: [...queryKeys.leaveSummaries, 'overview'],
+    queryKey: queryKeys.leaveOverview,
     queryFn: fetchLeaveOverview,
   });
 }
@@ -33,7 +33,7 @@ export function useLeaveBalances(year: number, { enabled }: { enabled: boolean }
 }
 
 export function useDelegateOffer() {
-  return useQuery({ queryKey: [...queryKeys.delegations, 'offer'], queryFn: fetchDelegateOffer });
+  return useQuery({ queryKey: queryKeys.delegateOffer, queryFn: fetchDelegateOffer });
 }
 
 export function useLeaveCalendar(scope: LeaveScope, range: DateRange) {

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   fetchNotifications,
-  fetchUnreadCount,
+  fetchUnreadNotificationCount,
   markNotificationsRead,
 } from '@/services/notifications';
 
@@ -19,7 +19,7 @@ export function useNotifications() {
 export function useUnreadNotificationCount(): number {
   const query = useQuery({
     queryKey: queryKeys.unreadNotificationCount,
-    queryFn: fetchUnreadCount,
+    queryFn: fetchUnreadNotificationCount,
   });
   return query.data ?? 0;
 }

@@ -20,6 +20,8 @@ export const queryKeys = {
   form: (formId: string) => ['forms', 'detail', formId],
   routePreview: (formId: string, amounts: object) => ['forms', 'route', formId, amounts],
   openedDraft: (flowId: string) => ['openedDraft', flowId],
+  attachmentUri: (attachmentId: string) => ['attachmentUri', attachmentId],
+  pdfPreview: (uri: string) => ['pdfPreview', uri],
 
   flowLists: ['flows', 'list'],
   flowList: (filters: object) => ['flows', 'list', filters],
@@ -28,11 +30,15 @@ export const queryKeys = {
 
   /** The prefix of everything that a change to any leave request can affect. */
   leaveSummaries: ['leave', 'summary'],
+  leaveOverview: ['leave', 'summary', 'overview'],
   leaveBalances: (year: number) => ['leave', 'summary', 'balances', year],
   leaveList: (filters: object) => ['leave', 'summary', 'list', filters],
   leaveCalendar: (filters: object) => ['leave', 'summary', 'calendar', filters],
   leavePreview: (filters: object) => ['leave', 'summary', 'preview', filters],
   leaveRequests: ['leave', 'detail'],
   leaveRequest: (requestId: string) => ['leave', 'detail', requestId],
+
   delegations: ['delegations'],
+  delegationOverview: ['delegations', 'overview'],
+  delegateOffer: ['delegations', 'offer'],
 } as const;

@@ -12,7 +12,7 @@ import { invalidateOnEvents } from './eventInvalidation';
 import { dispatchEvent } from './events';
 import { EventSocket } from './socket';
 
-/** Keeps the cache current while the caller is mounted. See `SocketOptions` for `firstRequestAt`. */
+/** Keeps the cache current while the caller is mounted. */
 export function useRealtime(firstRequestAt: number): void {
   const queryClient = useQueryClient();
 

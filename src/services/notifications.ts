@@ -10,7 +10,7 @@ export async function fetchNotifications({
   return (await apiClient.get<PageNotificationItem>('/notifications', config)).data;
 }
 
-export async function fetchUnreadCount(): Promise<number> {
+export async function fetchUnreadNotificationCount(): Promise<number> {
   return (await apiClient.get<UnreadCount>('/notifications/unread-count')).data.count;
 }
 

@@ -14,7 +14,7 @@ interface ChoiceSheetProps<Value> extends Pick<
 }
 
 /** A single-choice list that closes once an option is chosen. */
-export function ChoiceSheet<Value extends string | undefined>({
+export function ChoiceSheet<Value extends string | null | undefined>({
   options,
   value,
   onChange,

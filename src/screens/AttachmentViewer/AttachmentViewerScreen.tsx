@@ -15,9 +15,9 @@ import { usePlatform } from '@/platform/PlatformProvider';
 import { getAttachmentIcon } from '@/screens/shared/AttachmentThumbnail';
 import { isImage, isPdf, type AttachmentFile } from '@/services/attachments';
 
+import { ImagePreview } from './components/ImagePreview';
 import { LoadingPreview } from './components/LoadingPreview';
 import { PdfPreview, type PdfPosition, type PreviewFailure } from './components/PdfPreview';
-import { ZoomableImage } from './components/ZoomableImage';
 
 function useShareAttachment({ name, mimeType }: AttachmentFile) {
   const { t } = useTranslation('attachments');
@@ -52,7 +52,7 @@ function Preview({ attachment, uri, failure, onFailure, onPositionChange }: Prev
     );
   }
   if (isImage(attachment)) {
-    return <ZoomableImage uri={uri} name={name} onError={() => onFailure('unreadable')} />;
+    return <ImagePreview uri={uri} name={name} onError={() => onFailure('unreadable')} />;
   }
   if (isPdf(attachment)) {
     return (

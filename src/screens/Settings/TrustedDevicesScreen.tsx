@@ -6,6 +6,7 @@ import { showToast } from '@/components/composites/Toast';
 import { DetailLayout } from '@/components/layouts/DetailLayout';
 import { Typography } from '@/components/primitives/Typography';
 import { useDevices, useRevokeDevice } from '@/hooks/devices';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { ErrorBanner } from '@/screens/shared/ErrorBanner';
 import { UnsyncedDraftsWarning } from '@/screens/shared/UnsyncedDraftsWarning';
 import type { DeviceSummary } from '@/services/generated';
@@ -34,6 +35,7 @@ export function TrustedDevicesScreen() {
 
 function RevokeSheet({ device, onClosed }: { device: DeviceSummary; onClosed: () => void }) {
   const { t } = useTranslation('account');
+  const isOnline = useIsOnline();
   const revocation = useRevokeDevice();
   const [isOpen, setIsOpen] = useState(true);
   const { label, isCurrent } = device;
@@ -52,6 +54,7 @@ function RevokeSheet({ device, onClosed }: { device: DeviceSummary; onClosed: ()
       description={t(isCurrent ? 'devices.revokeCurrentDescription' : 'devices.revokeDescription')}
       confirmLabel={t('devices.revoke')}
       isLoading={revocation.isPending}
+      isConfirmDisabled={!isOnline}
       onConfirm={() => revocation.mutate(device, { onSuccess: handleRevoked })}
     >
       {isCurrent && <UnsyncedDraftsWarning />}

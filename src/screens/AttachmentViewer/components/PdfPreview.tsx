@@ -4,6 +4,7 @@ import { useState } from 'react';
 import viewerPage from '@/assets/generated/pdfViewer.html';
 import { QueryFallback } from '@/components/composites/QueryFallback';
 import { LOCAL_FILE_QUERY_OPTIONS } from '@/hooks/attachments';
+import { queryKeys } from '@/hooks/queryKeys';
 import type { FileStore } from '@/platform/fileStore';
 import { usePlatform } from '@/platform/PlatformProvider';
 
@@ -40,7 +41,7 @@ export function PdfPreview({ uri, name, onPositionChange, onFailure }: PdfPrevie
   const [isRendered, setIsRendered] = useState(false);
   const query = useQuery({
     ...LOCAL_FILE_QUERY_OPTIONS,
-    queryKey: ['pdfViewer', uri],
+    queryKey: queryKeys.pdfPreview(uri),
     queryFn: () => buildViewerHtml(fileStore, uri),
   });
 

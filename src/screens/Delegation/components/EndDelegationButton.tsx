@@ -46,6 +46,7 @@ export function EndDelegationButton({ delegation }: { delegation: DelegationSumm
         confirmLabel={t('confirm')}
         cancelLabel={t('keep')}
         isLoading={mutation.isPending}
+        isConfirmDisabled={!isOnline}
         error={mutation.error ? getErrorMessage(mutation.error) : undefined}
         onConfirm={endDelegation}
       />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/composites/ConfirmationSheet';
 import { useFlowCache } from '@/hooks/flows';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRequestAction } from '@/screens/shared/hooks/useRequestAction';
 import { cancelFlow } from '@/services/flows';
 
@@ -13,6 +14,7 @@ interface CancelSheetProps {
 
 export function CancelSheet({ flowId, isOpen, onClose }: CancelSheetProps) {
   const { t } = useTranslation('flowDetail', { keyPrefix: 'cancel' });
+  const isOnline = useIsOnline();
   const { storeFlow, reloadFlow } = useFlowCache();
   const action = useRequestAction({
     sendRequest: () => cancelFlow(flowId).then(storeFlow),
@@ -30,6 +32,7 @@ export function CancelSheet({ flowId, isOpen, onClose }: CancelSheetProps) {
       confirmLabel={t('label')}
       cancelLabel={t('keep')}
       isLoading={action.isSubmitting}
+      isConfirmDisabled={!isOnline}
       error={action.error}
       onConfirm={() => action.submit()}
     />

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/primitives/Card';
-import { isAttachmentField, type FormField } from '@/forms/fields';
+import { groupFields } from '@/formatting/fieldValues';
+import type { FormField } from '@/forms/fields';
 import type { UploadQueue } from '@/stores/uploadQueue';
 
 import { CheckboxField, MultiselectField, RatingField } from '../fields/ChoiceFields';
@@ -20,26 +21,11 @@ interface FieldCardsProps {
   queue: UploadQueue;
 }
 
-function hasOwnCard(field: FormField): boolean {
-  return field.type === 'table' || isAttachmentField(field);
-}
-
-/** Puts consecutive simple fields on one card, and each table and attachment field on its own. */
-function groupFields(fields: FormField[]): FormField[][] {
-  const groups: FormField[][] = [];
-  for (const field of fields) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup && !hasOwnCard(field) && !lastGroup.some(hasOwnCard)) lastGroup.push(field);
-    else groups.push([field]);
-  }
-  return groups;
-}
-
 // Memoized so that a change of the save status or the footer re-renders no field.
 export const FieldCards = memo(function FieldCards({ fields, queue }: FieldCardsProps) {
   return groupFields(fields).map((group, index) => (
     <Card key={index} className="gap-3.5">
-      {group.map((field) => (
+      {(group.kind === 'scalars' ? group.fields : [group.field]).map((field) => (
         <AnchoredField key={field.key} field={field} fields={fields} queue={queue} />
       ))}
     </Card>

@@ -27,26 +27,26 @@ export function ApplyFooter({ form, submission }: ApplyFooterProps) {
   // While the request is being saved, a reloaded preview already overlaps with it.
   const isSaving = submission.isSubmitting || submission.isSubmitted;
 
-  function getBlocker(): string | undefined {
+  function getBlockingReason(): string | undefined {
     if (!isOnline) return t('common:needsConnection');
     if (uploadStatus !== 'complete') return t(`formFill:upload.${uploadStatus}`);
     if (form.isDelegating && !form.delegate) return t('delegation:create.chooseDelegate');
     return undefined;
   }
 
-  const blocker = getBlocker();
+  const blockingReason = getBlockingReason();
   const delegateNote = form.delegate
     ? t('apply.delegateNote', { name: form.delegate.name })
     : undefined;
   return (
     <View className="gap-2.5">
       {refusal && !isSaving ? <Banner tone="danger" message={refusal} /> : null}
-      <FooterActions note={blocker ?? delegateNote}>
+      <FooterActions note={blockingReason ?? delegateNote}>
         <DayCount form={form} />
         <Button
           label={t('apply.submit')}
           isLoading={isSaving}
-          isDisabled={!form.period || blocker !== undefined}
+          isDisabled={!form.period || blockingReason !== undefined}
           onPress={submission.submit}
         />
       </FooterActions>

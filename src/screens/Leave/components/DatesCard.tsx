@@ -21,7 +21,7 @@ export function DatesCard({ form }: { form: LeaveForm }) {
   const { t } = useTranslation('leave', { keyPrefix: 'apply' });
   const today = useToday();
   const { weekendDays } = useCurrentUser().organization;
-  const [month, setMonth] = useState(() => getMonth(today));
+  const [month, setMonth] = useState(() => getMonth(form.dates?.start ?? today));
   const calendar = useLeaveCalendar('own', month).data;
 
   const leaveDates = listAbsences(calendar).flatMap((absence) => absence.workingDates);

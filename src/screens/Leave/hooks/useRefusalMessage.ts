@@ -16,9 +16,7 @@ export function useRefusalMessage(
   const getErrorMessage = useErrorMessage();
 
   // The preview reloads after a refusal, and has the dates and numbers behind these two codes.
-  const isInPreview =
-    hasErrorCode(submissionError, 'leave_overlap') ||
-    hasErrorCode(submissionError, 'insufficient_balance');
+  const isInPreview = hasErrorCode(submissionError, 'leave_overlap', 'insufficient_balance');
   if (submissionError && !isInPreview) return getErrorMessage(submissionError);
 
   const overlap = preview.data?.overlap;

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ActionRow } from '@/components/composites/ActionRow';
-import { OptionRow } from '@/components/composites/OptionRow';
-import { Sheet } from '@/components/composites/Sheet';
+import { ChoiceSheet } from '@/components/composites/ChoiceSheet';
 import { chooseLanguage } from '@/hooks/language';
 import type { Language } from '@/locales/i18n';
 import { usePreferences } from '@/stores/preferences';
@@ -21,11 +19,6 @@ export function LanguageRow() {
   const getChoiceLabel = (language: Language | null) =>
     language ? LANGUAGE_NAMES[language] : t('settings.phoneLanguage');
 
-  function selectLanguage(language: Language | null) {
-    setIsOpen(false);
-    void chooseLanguage(language);
-  }
-
   return (
     <>
       <ActionRow
@@ -35,18 +28,14 @@ export function LanguageRow() {
         description={getChoiceLabel(chosenLanguage)}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('settings.language')}>
-        <View role="radiogroup">
-          {CHOICES.map((language) => (
-            <OptionRow
-              key={String(language)}
-              label={getChoiceLabel(language)}
-              isSelected={language === chosenLanguage}
-              onPress={() => selectLanguage(language)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <ChoiceSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('settings.language')}
+        options={CHOICES.map((value) => ({ value, label: getChoiceLabel(value) }))}
+        value={chosenLanguage}
+        onChange={chooseLanguage}
+      />
     </>
   );
 }

@@ -18,7 +18,7 @@ async function renewSession(userId: string): Promise<void> {
 }
 
 /** Renews the token whenever the app opens, and keeps the profile and the mail language current. */
-export function useSessionUpkeep(): void {
+export function useSessionRefresh(): void {
   const userId = useCurrentUser().id;
   const language = useLanguage();
   const isOnline = useIsOnline();

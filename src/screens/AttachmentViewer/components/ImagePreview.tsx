@@ -6,13 +6,13 @@ import Animated from 'react-native-reanimated';
 
 import { useZoom } from '../hooks/useZoom';
 
-interface ZoomableImageProps {
+interface ImagePreviewProps {
   uri: string;
   name: string;
   onError: () => void;
 }
 
-export function ZoomableImage({ uri, name, onError }: ZoomableImageProps) {
+export function ImagePreview({ uri, name, onError }: ImagePreviewProps) {
   const { t } = useTranslation('attachments');
   const { gesture, zoomStyle, onLayout } = useZoom();
 
