@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import { getButton, openAttachment } from './support/flowDetail';
+import { getButton } from './support/controls';
+import { openAttachment } from './support/flowDetail';
 import { createPdfFile, createPhotoFile, createSpreadsheetFile } from './support/sampleFiles';
 import { expect, test } from './support/test';
 

@@ -2,9 +2,9 @@ import { TZDate } from '@date-fns/tz';
 import type { Page } from '@playwright/test';
 import { format } from 'date-fns';
 
+import { chooseOption, getRow, openTab, pressButton } from './support/controls';
 import { submitExpenseClaim } from './support/flows';
 import { decideLeave, pressDay, selectDates, shiftDate, submitLeave } from './support/leave';
-import { chooseOption, getRow, openTab, pressButton } from './support/lists';
 import { signInToApi } from './support/server';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';

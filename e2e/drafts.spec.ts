@@ -1,10 +1,9 @@
 import { getCredentials } from './support/accounts';
+import { getButton, getTextbox } from './support/controls';
 import {
   attachFiles,
   fillExpenseClaim,
   findOwnFlows,
-  getButton,
-  getTextbox,
   openForm,
   reopenDraft,
   submitForm,

@@ -1,13 +1,7 @@
 import { ACCOUNTS } from './support/accounts';
-import {
-  approveOpenFlow,
-  chooseMenuItem,
-  getButton,
-  getSheet,
-  getVisibleText,
-  openFlowAs,
-} from './support/flowDetail';
-import { decideStep, submitExpenseClaim } from './support/flows';
+import { approveOpenRequest, getButton, getSheet, getVisibleText } from './support/controls';
+import { chooseMenuItem, openFlowAs } from './support/flowDetail';
+import { completeExpenseClaim, decideStep, submitExpenseClaim, submitFlow } from './support/flows';
 import { dropResponse } from './support/network';
 import { createPdfFile } from './support/sampleFiles';
 import { signInToApi } from './support/server';
@@ -25,7 +19,7 @@ test('Acceptance check 4: Two-step approval completes', async ({ page, openDevic
   for (const approver of ['manager', 'finance'] as const) {
     const approverPage = await openDevice();
     await openFlowAs(approverPage, approver, flow);
-    await approveOpenFlow(approverPage);
+    await approveOpenRequest(approverPage);
     await expect(approverPage.getByText('Request approved')).toBeVisible();
   }
 
@@ -60,7 +54,7 @@ test('a second decision is refused with "Already decided", and the detail reload
     await route.continue();
   });
 
-  await approveOpenFlow(page);
+  await approveOpenRequest(page);
 
   await expect(page.getByText('Already decided')).toBeVisible();
   await expect(getVisibleText(page, 'Rejected')).toBeVisible();
@@ -71,7 +65,7 @@ test('the detail shows an approval whose response was lost', async ({ page }) =>
   await openFlowAs(page, 'manager', await submitClaim());
   await dropResponse(page, 'POST /flows/*/steps/*/act');
 
-  await approveOpenFlow(page);
+  await approveOpenRequest(page);
 
   await expect(getVisibleText(page, 'Step 2 of 2')).toBeVisible();
   await expect(getButton(page, 'Approve')).toBeHidden();
@@ -138,6 +132,36 @@ test('a rejected flow is resubmitted with its files, linked to the original', as
   await expect(page.getByText(`Based on request #${flow.number}`)).toBeVisible();
   await expect(getVisibleText(page, 'Workshop at Northgate')).toBeVisible();
   await expect(getButton(page, 'Open Train ticket.pdf')).toBeVisible();
+});
+
+test('a completed flow is copied to a new request', async ({ page }) => {
+  const flow = await completeExpenseClaim(await submitClaim());
+  await openFlowAs(page, 'employee', flow);
+
+  await chooseMenuItem(page, 'Copy to a new request');
+  await getButton(page, 'Submit').click();
+
+  await expect(page.getByText(`Based on request #${flow.number}`)).toBeVisible();
+  await expect(getVisibleText(page, 'Step 1 of 2')).toBeVisible();
+});
+
+test('the timeline says why a step below its threshold is skipped', async ({ page }) => {
+  const flow = await submitFlow(await signInToApi('employee'), {
+    formName: 'Travel request',
+    values: {
+      trip: 'York',
+      departureDate: '2040-05-07',
+      returnDate: '2040-05-07',
+      transport: ['Train'],
+      estimatedCost: '500',
+    },
+  });
+
+  await openFlowAs(page, 'employee', flow);
+
+  await expect(page.getByRole('listitem').filter({ hasText: 'Skipped' })).toContainText(
+    'Only needed above 500',
+  );
 });
 
 test("another user's flow is not available", async ({ page }) => {

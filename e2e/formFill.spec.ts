@@ -1,12 +1,11 @@
 import { ACCOUNTS } from './support/accounts';
+import { getButton, getTextbox } from './support/controls';
 import {
   attachFiles,
   fillExpenseClaim,
   fillExpenseRows,
   fillSiteInspection,
   findOwnFlows,
-  getButton,
-  getTextbox,
   openForm,
   submitForm,
 } from './support/formFill';

@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import {
+  approveOpenRequest,
+  chooseOption,
+  getRow,
+  openTab,
+  pressButton,
+  searchFor,
+} from './support/controls';
 import { decideStep, submitExpenseClaim } from './support/flows';
-import { chooseOption, getRow, openTab, pressButton, searchFor } from './support/lists';
 import { signInToApi } from './support/server';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';
@@ -18,11 +25,6 @@ async function openFerryClaims(page: Page) {
   await openTab(page, 'Inbox');
   await searchFor(page, 'ferry');
   await expect(getRow(page, /, #\d+,/)).toHaveCount(2);
-}
-
-async function approveOpenRequest(page: Page) {
-  await pressButton(page, 'Approve');
-  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
 }
 
 test('a decision from the Dashboard takes three taps', async ({ page }) => {

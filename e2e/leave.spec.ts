@@ -1,5 +1,17 @@
 import type { Page } from '@playwright/test';
 
+import { getCredentials } from './support/accounts';
+import {
+  approveOpenRequest,
+  chooseOption,
+  getButton,
+  getRow,
+  getTextbox,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from './support/controls';
+import { uploadFile } from './support/formFill';
 import {
   decideLeave,
   getAnnualBalance,
@@ -9,11 +21,10 @@ import {
   shiftDate,
   submitLeave,
 } from './support/leave';
-import { chooseOption, getRow, openTab, pressButton } from './support/lists';
-import { dropResponse } from './support/network';
+import { dropResponse, failRoute } from './support/network';
 import { createPdfFile } from './support/sampleFiles';
 import { signInToApi } from './support/server';
-import { signIn } from './support/signIn';
+import { signIn, submitCredentials } from './support/signIn';
 import { expect, test } from './support/test';
 
 /** Opens the employee's form from the Dashboard, and returns the Monday of a week with a holiday. */
@@ -21,11 +32,6 @@ async function openLeaveForm(page: Page): Promise<string> {
   await signIn(page, 'employee');
   await pressButton(page, 'Apply leave');
   return getHolidayWeekStart(await signInToApi('employee'));
-}
-
-async function approveInSheet(page: Page): Promise<void> {
-  await pressButton(page, 'Approve');
-  await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
 }
 
 test('Acceptance check 7: Leave day count', async ({ page }) => {
@@ -64,7 +70,7 @@ test('Acceptance check 9: Manager approves leave', async ({ page, openDevice }) 
   await signIn(managerPage, 'manager');
   await managerPage.goto(`/leave/${request.id}`);
 
-  await approveInSheet(managerPage);
+  await approveOpenRequest(managerPage);
 
   await getRow(page, /^Unread, .*Maya Okafor approved your leave/).click();
   const used = Number(before?.used) + 2;
@@ -87,10 +93,11 @@ test('the manager sees the reason and the attachment', async ({ page, openDevice
   await pressDay(page, await openLeaveForm(page));
   await page.getByRole('textbox', { name: 'Reason' }).fill('Hospital appointment');
   await pressButton(page, 'Add an attachment');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Files, for Attachment');
-  await (await fileChooser).setFiles(await createPdfFile(page.context(), 'Letter.pdf'));
-  await expect(page.getByRole('button', { name: 'Remove Letter.pdf' })).toBeVisible();
+  await uploadFile(
+    page,
+    'Files, for Attachment',
+    await createPdfFile(page.context(), 'Letter.pdf'),
+  );
   await pressButton(page, 'Submit');
   await expect(page.getByRole('heading', { name: 'Leave request' })).toBeVisible();
 
@@ -112,6 +119,28 @@ test('a retry after a lost response charges the days once', async ({ page }) => 
   await pressButton(page, 'Submit');
 
   await expect(page.getByRole('progressbar', { name: '0 used and 1 pending' })).toBeVisible();
+});
+
+test('a token that expires with the form open keeps the input', async ({ page, context }) => {
+  await signIn(page, 'employee', { isTrusted: true });
+  await pressButton(page, 'Apply leave');
+  await pressDay(page, await getHolidayWeekStart(await signInToApi('employee')));
+  await getTextbox(page, 'Reason').fill('Hospital appointment');
+  await pressButton(page, 'Add an attachment');
+  await uploadFile(page, 'Files, for Attachment', await createPdfFile(context, 'Letter.pdf'));
+  const restoreRoute = await failRoute(page, 'POST /leave/requests', 401, 'token_expired');
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Your session has expired')).toBeVisible();
+  await restoreRoute();
+  await page.goto('/');
+  await submitCredentials(page, getCredentials('employee'));
+
+  await pressButton(page, 'Apply leave');
+  await pressButton(page, 'Submit');
+
+  await expect(page.getByRole('heading', { name: 'Leave request' })).toBeVisible();
+  await expect(getVisibleText(page, 'Hospital appointment')).toBeVisible();
+  await expect(getButton(page, 'Open Letter.pdf')).toBeVisible();
 });
 
 test('the employee cancels a pending request', async ({ page }) => {
@@ -142,7 +171,7 @@ test('a confirmed withdrawal returns the days', async ({ page, openDevice }) => 
   await openTab(managerPage, 'Inbox');
 
   await getRow(managerPage, /Withdraw/).click();
-  await approveInSheet(managerPage);
+  await approveOpenRequest(managerPage);
 
   await expect(page.getByText('Withdrawn', { exact: true })).toBeVisible();
   expect(await getAnnualBalance(api)).toEqual(balanceBefore);

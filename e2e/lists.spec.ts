@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
+import { chooseOption, getRow, openTab, pressButton, searchFor } from './support/controls';
 import { completeExpenseClaim, decideStep, submitExpenseClaim, submitFlow } from './support/flows';
-import { chooseOption, getRow, openTab, pressButton, searchFor } from './support/lists';
 import { signInToApi } from './support/server';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
+import { chooseOption, getRow, pressButton, searchFor } from './support/controls';
 import { completeExpenseClaim, decideStep, submitExpenseClaim } from './support/flows';
-import { chooseOption, getRow, pressButton, searchFor } from './support/lists';
 import { signInToApi } from './support/server';
 import { signIn } from './support/signIn';
 import { expect, test } from './support/test';

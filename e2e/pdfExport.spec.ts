@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { ACCOUNTS } from './support/accounts';
-import { completeSiteInspection, getButton, openFlowAs } from './support/flowDetail';
+import { getButton } from './support/controls';
+import { completeSiteInspection, openFlowAs } from './support/flowDetail';
 import { completeExpenseClaim, submitExpenseClaim } from './support/flows';
 import { failRoute } from './support/network';
 import { printHtml } from './support/sampleFiles';

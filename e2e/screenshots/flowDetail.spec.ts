@@ -2,12 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { ACCOUNTS } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getSheet, getVisibleText } from '../support/controls';
 import {
   chooseMenuItem,
   completeSiteInspection,
-  getButton,
-  getSheet,
-  getVisibleText,
   openAttachment,
   openFlowAs,
 } from '../support/flowDetail';

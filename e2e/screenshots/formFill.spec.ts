@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getTextbox } from '../support/controls';
 import {
   attachFiles,
   chooseDate,
@@ -7,8 +8,6 @@ import {
   fillExpenseClaim,
   fillExpenseRows,
   fillSiteInspection,
-  getButton,
-  getTextbox,
   openForm,
   uploadFile,
 } from '../support/formFill';

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { chooseOption, getRow, openTab, pressButton } from '../support/controls';
 import {
   decideLeave,
   getHolidayWeekStart,
@@ -7,7 +8,6 @@ import {
   shiftDate,
   submitLeave,
 } from '../support/leave';
-import { chooseOption, getRow, openTab, pressButton } from '../support/lists';
 import { failRoute, goOffline, hangRoute } from '../support/network';
 import { signInToApi } from '../support/server';
 import { signIn } from '../support/signIn';

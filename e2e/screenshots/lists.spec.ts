@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { chooseOption, getRow, openTab, pressButton, searchFor } from '../support/controls';
 import { decideStep, submitExpenseClaim } from '../support/flows';
-import { chooseOption, getRow, openTab, pressButton, searchFor } from '../support/lists';
 import { failRoute, goOffline, hangRoute, stubRoute } from '../support/network';
 import { signInToApi } from '../support/server';
 import { signIn } from '../support/signIn';

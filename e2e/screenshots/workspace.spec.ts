@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import { findAxeViolations, findSmallTargets } from '../support/accessibility';
 import { ACCOUNTS, getCredentials } from '../support/accounts';
+import { pressButton } from '../support/controls';
 import { ROOT_DIRECTORY } from '../support/environment';
 import { submitCredentials } from '../support/signIn';
 import { expect, test } from '../support/test';
 import {
-  clickButton,
   clickLink,
   createOrganization,
   DESKTOP_VIEWPORT,
@@ -86,14 +86,14 @@ test.describe('the sample company', () => {
     await capturePath(page, '/people?search=zzz', 'people-no-results');
     await openWorkspacePage(page, '/people/new');
     await page.getByLabel('Work email').fill('noor@');
-    await clickButton(page, 'Add person');
+    await pressButton(page, 'Add person');
     await capturePage(page, 'person-new-errors');
     await capturePath(page, '/people', 'people');
     await clickLink(page, ACCOUNTS.manager.name);
     await capturePage(page, 'person');
-    await clickButton(page, 'Issue temporary password');
+    await pressButton(page, 'Issue temporary password');
     await capturePage(page, 'person-confirmation');
-    await clickButton(page, 'Issue password');
+    await pressButton(page, 'Issue password');
     await capturePage(page, 'person-temporary-password');
     await clickLink(page, 'Done');
     await clickLink(page, 'Deactivate');
@@ -112,7 +112,7 @@ test.describe('the sample company', () => {
     await clickLink(page, /^Table/);
     await page.getByLabel('Label').fill('Delivery costs');
     await capturePage(page, 'form-field-table');
-    await clickButton(page, 'Save field');
+    await pressButton(page, 'Save field');
     await page.evaluate(() => window.scrollTo(0, 0));
     await capturePage(page, 'form-editor');
     await page
@@ -145,7 +145,7 @@ test.describe('the sample company', () => {
     await clickLink(page, 'Upload again');
     await previewImport(page, 'staff.csv', header + rows);
     await capturePage(page, 'import-preview');
-    await clickButton(page, 'Import 2 people');
+    await pressButton(page, 'Import 2 people');
     await capturePage(page, 'people-imported');
     await capturePath(page, '/imports/holidays', 'import-holidays');
     const year = await page.getByLabel('Year').inputValue();

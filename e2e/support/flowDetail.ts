@@ -1,16 +1,12 @@
-import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { FlowDetail } from '../../src/services/generated';
 import type { AccountKey } from './accounts';
+import { getButton, getSheet, getVisibleText } from './controls';
 import { decideStep, submitExpenseClaim, submitFlow, type TestFile } from './flows';
 import { createPdfFile, createPhotoFile, createSignatureFile } from './sampleFiles';
 import { signInToApi } from './server';
 import { signIn } from './signIn';
-
-/** Ignores the screens below the current one, which stay in the DOM. */
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 export async function openFlowAs(page: Page, account: AccountKey, flow: FlowDetail): Promise<void> {
   await signIn(page, account);
@@ -18,22 +14,9 @@ export async function openFlowAs(page: Page, account: AccountKey, flow: FlowDeta
   await expect(getVisibleText(page, `#${flow.number}`)).toBeVisible();
 }
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getSheet(page: Page): Locator {
-  return page.getByRole('dialog');
-}
-
 export async function chooseMenuItem(page: Page, name: string): Promise<void> {
   await getButton(page, 'More actions').click();
   await getButton(getSheet(page), name).click();
-}
-
-export async function approveOpenFlow(page: Page): Promise<void> {
-  await getButton(page, 'Approve').click();
-  await getButton(getSheet(page), 'Approve').click();
 }
 
 /** Attaches `file` to a new claim, and opens it in the viewer as the claim's approver. */

@@ -1,16 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { FlowSummary } from '../../src/services/generated';
+import { getButton, getTextbox } from './controls';
 import type { TestFile } from './flows';
 import { signInToApi } from './server';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function chooseForm(page: Page, formName: string): Promise<void> {
   await page.goto('/forms');

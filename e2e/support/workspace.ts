@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { SIGN_IN_CODE, type Credentials } from './accounts';
+import { pressButton } from './controls';
 import { API_URL } from './environment';
 import { runCli } from './server';
 import { submitCredentials } from './signIn';
@@ -14,10 +15,6 @@ export async function openWorkspacePage(page: Page, path: string): Promise<void>
 
 export async function clickLink(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('link', { name, exact: true }).first().click();
-}
-
-export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Creates an organization with the command line, and returns its administrator's temporary login. */
@@ -43,14 +40,14 @@ export async function signInToWorkspace(page: Page, credentials: Credentials): P
   await openWorkspacePage(page, '/');
   await submitCredentials(page, credentials);
   await page.getByLabel('Code', { exact: true }).fill(SIGN_IN_CODE);
-  await clickButton(page, 'Verify');
+  await pressButton(page, 'Verify');
 }
 
 export async function replaceTemporaryPassword(page: Page, password: string): Promise<void> {
   await page.getByLabel('Temporary password').fill(password);
   await page.getByLabel('New password', { exact: true }).fill(CHOSEN_PASSWORD);
   await page.getByLabel('Repeat new password').fill(CHOSEN_PASSWORD);
-  await clickButton(page, 'Save password');
+  await pressButton(page, 'Save password');
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
 }
 
@@ -58,5 +55,5 @@ export async function previewImport(page: Page, name: string, content: string): 
   await page
     .getByLabel('File', { exact: true })
     .setInputFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-  await clickButton(page, 'Preview import');
+  await pressButton(page, 'Preview import');
 }

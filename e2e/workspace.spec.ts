@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { ACCOUNTS, getCredentials, type Credentials } from './support/accounts';
+import { pressButton } from './support/controls';
 import { listMail } from './support/server';
 import { submitCode, submitCredentials } from './support/signIn';
 import { expect, test } from './support/test';
 import {
   CHOSEN_PASSWORD,
-  clickButton,
   clickLink,
   createOrganization,
   DESKTOP_VIEWPORT,
@@ -25,24 +25,24 @@ const STAFF_CSV = `\uFEFFStaff list;;\r\nName;Email;Manager\r\nNoor Haddad;${EMP
 async function importPeople(workspace: Page): Promise<void> {
   await clickLink(workspace, 'Import people');
   await previewImport(workspace, 'staff.csv', STAFF_CSV);
-  await clickButton(workspace, 'Import 2 people');
+  await pressButton(workspace, 'Import 2 people');
 }
 
 async function inviteEveryone(workspace: Page): Promise<void> {
-  await clickButton(workspace, 'Invite 2 people');
-  await clickButton(workspace, 'Send invitations');
+  await pressButton(workspace, 'Invite 2 people');
+  await pressButton(workspace, 'Send invitations');
 }
 
 async function publishParkingForm(workspace: Page): Promise<void> {
   await openWorkspacePage(workspace, '/forms/new');
-  await clickButton(workspace, /^Blank form/);
+  await pressButton(workspace, /^Blank form/);
   await workspace.getByLabel('Name').fill('Parking permit');
-  await clickButton(workspace, 'Save');
+  await pressButton(workspace, 'Save');
   await clickLink(workspace, 'Add field');
   await clickLink(workspace, /^Short text/);
   await workspace.getByLabel('Label').fill('Number plate');
-  await clickButton(workspace, 'Save field');
-  await clickButton(workspace, 'Publish');
+  await pressButton(workspace, 'Save field');
+  await pressButton(workspace, 'Publish');
   await expect(workspace.getByRole('status')).toContainText('Version 1 is published');
 }
 
@@ -58,7 +58,7 @@ async function joinOnPhone(phone: Page, credentials: Credentials): Promise<void>
   await submitCode(phone);
   await phone.getByLabel('Temporary password', { exact: true }).fill(credentials.password);
   await phone.getByLabel('New password', { exact: true }).fill(CHOSEN_PASSWORD);
-  await clickButton(phone, 'Save password');
+  await pressButton(phone, 'Save password');
   await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
@@ -79,15 +79,15 @@ test.describe('from an empty database', () => {
     const employeePhone = await openDevice();
     await joinOnPhone(employeePhone, await waitForInvitation(EMPLOYEE_EMAIL));
     await employeePhone.goto('/forms');
-    await clickButton(employeePhone, /Parking permit/);
+    await pressButton(employeePhone, /Parking permit/);
     await employeePhone.getByRole('textbox', { name: /Number plate/ }).fill('LS27 CSN');
-    await clickButton(employeePhone, 'Submit');
+    await pressButton(employeePhone, 'Submit');
 
     const managerPhone = await openDevice();
     await joinOnPhone(managerPhone, await waitForInvitation(MANAGER_EMAIL));
     await managerPhone.goto('/inbox');
-    await clickButton(managerPhone, /LS27 CSN/);
-    await clickButton(managerPhone, 'Approve');
+    await pressButton(managerPhone, /LS27 CSN/);
+    await pressButton(managerPhone, 'Approve');
     await managerPhone.getByRole('button', { name: 'Approve', exact: true }).last().click();
 
     await expect(employeePhone.getByRole('button', { name: 'Export PDF' })).toBeVisible();
