@@ -20,7 +20,7 @@ from countersign.core.pagination import (
     build_page,
     decode_cursor,
 )
-from countersign.core.search import matches_search_column, use_custom_plans
+from countersign.core.search import has_trigram, matches_search_column, use_custom_plans
 from countersign.flows.models import Flow, FlowHistoryEntry, FlowStatus
 from countersign.flows.schemas import FlowSummary
 from countersign.flows.summaries import load_flow_summaries
@@ -45,7 +45,6 @@ class FlowFilters:
     search_text: str = ""
 
 
-TRIGRAM_LENGTH = 3
 STATUSES = bindparam("statuses", type_=ARRAY(Text))
 
 # The user, flow id, sort time and form id columns of each scope's index.
@@ -75,7 +74,9 @@ def get_filter_parameters(user: User, filters: FlowFilters) -> dict[str, object]
     return {name: value for name, value in parameters.items() if value}
 
 
-def select_matching_ids(scope: FlowScope, parameter_names: frozenset[str]) -> Select[UUID, datetime]:
+def select_matching_ids(
+    scope: FlowScope, parameter_names: frozenset[str], *, uses_search_index: bool = False
+) -> Select[UUID, datetime]:
     """Select (id, sort_time) with the condition of each parameter, except that of the statuses."""
     user_id, flow_id, sort_time, form_id = SCOPE_COLUMNS[scope]
     conditions = {
@@ -83,14 +84,18 @@ def select_matching_ids(scope: FlowScope, parameter_names: frozenset[str]) -> Se
         "form_id": form_id == bindparam("form_id"),
         "start_time": sort_time >= bindparam("start_time"),
         "end_time": sort_time <= bindparam("end_time"),
-        "search_text": matches_search_column(Flow.search_text, bindparam("search_text", type_=Text)),
+        "search_text": matches_search_column(
+            Flow.search_text, bindparam("search_text", type_=Text), allows_index=uses_search_index
+        ),
         "cursor_id": tuple_(sort_time, flow_id) < TIME_CURSOR_PARAMETERS,
     }
     statement = select(flow_id.label("id"), sort_time.label("sort_time"))
     if scope is FlowScope.HISTORY and "search_text" in parameter_names:
+        statement = statement.join_from(FlowHistoryEntry, Flow)
+    if scope is FlowScope.HISTORY and uses_search_index:
         # The join implies this condition, but only the condition can use the search index.
         is_in_history = Flow.history_user_ids.contains(array([bindparam("user_id", type_=Uuid)]))
-        statement = statement.join_from(FlowHistoryEntry, Flow).where(is_in_history)
+        statement = statement.where(is_in_history)
     return statement.where(*(conditions[name] for name in conditions if name in parameter_names))
 
 
@@ -108,7 +113,7 @@ def limit_to_newest(statement: Select[UUID, datetime]) -> Select[UUID, datetime]
 def build_page_statement(
     scope: FlowScope, parameter_names: frozenset[str], *, uses_search_index: bool
 ) -> Select[UUID, datetime]:
-    matching_ids = select_matching_ids(scope, parameter_names)
+    matching_ids = select_matching_ids(scope, parameter_names, uses_search_index=uses_search_index)
     if scope is FlowScope.HISTORY or uses_search_index:
         return limit_to_newest(matching_ids.where(build_status_condition(scope)))
     # The index is sorted only within one status, so this reads a page per status and merges them.
@@ -139,7 +144,7 @@ async def list_flow_ids(
         parameters["cursor_time"], parameters["cursor_id"] = decode_cursor(page.cursor, TIME_CURSOR)
     if "search_text" in parameters:
         await use_custom_plans(session)
-    uses_search_index = len(filters.search_text.strip()) >= TRIGRAM_LENGTH
+    uses_search_index = has_trigram(filters.search_text)
     statement = build_page_statement(
         filters.scope, frozenset(parameters), uses_search_index=uses_search_index
     )

@@ -58,8 +58,8 @@ def build_inbox_queries(parameter_names: Collection[str]) -> dict[InboxKind, Sel
         flows = flows.where(Flow.form_id == bindparam("form_id"))
         leave_requests = leave_requests.where(false())
     if "search_text" in parameter_names:
-        # The concatenation rules out the search index, which is slower than reading a whole inbox.
-        flows = flows.where(matches_search_column(Flow.search_text + "", SEARCH_TEXT))
+        # The search index covers every flow, so it is slower than reading a whole inbox.
+        flows = flows.where(matches_search_column(Flow.search_text, SEARCH_TEXT, allows_index=False))
         leave_requests = leave_requests.where(MATCHES_LEAVE_SEARCH)
     return {InboxKind.FLOW: flows, InboxKind.LEAVE: leave_requests}
 

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import literal, select
 
-from countersign.core.search import contains_search_text
+from countersign.core.search import contains_search_text, has_trigram
 
 
 @pytest.mark.parametrize(
@@ -21,3 +21,19 @@ async def test_search_ignores_case_and_accents_and_has_no_wildcards(
     session, stored_text, search_text, expected
 ):
     assert await session.scalar(select(contains_search_text(literal(stored_text), search_text))) is expected
+
+
+@pytest.mark.parametrize(
+    ("search_text", "expected"),
+    [
+        ("abc", True),
+        ("#12", True),
+        ("a b", True),
+        ("ab", False),
+        (" ab ", False),
+        ("---", False),
+        ("", False),
+    ],
+)
+def test_has_trigram(search_text, expected):
+    assert has_trigram(search_text) is expected
