@@ -29,6 +29,9 @@ module.exports = {
   // Absolute paths, because the dev entry loads this file from its own directory.
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}'), path.join(__dirname, 'dev/**/*.tsx')],
   presets: [require('nativewind/preset')],
+  // The colors follow the media query above in either mode. With the default, 'media', NativeWind
+  // throws in the development preview when the stylesheet loads.
+  darkMode: 'class',
   // Phones get no CSS reset, and this one would override the placeholder color in the preview.
   corePlugins: { preflight: false },
   theme: {
