@@ -15,8 +15,8 @@ const TOAST_ICONS = {
 
 type ToastKind = keyof typeof TOAST_ICONS;
 
-// Clears the screen header, so that Back and the header's action stay reachable.
-const TOP_OFFSET = 60;
+// A toast covers the header's title, between Back and the header's action, and not the content.
+const TOP_OFFSET = 6;
 
 export function showToast(message: string, kind: ToastKind = 'success'): void {
   Toast.show({ type: 'message', text1: message, props: { kind } });
@@ -27,7 +27,7 @@ function renderToast({ text1, isVisible, props }: ToastConfigParams<{ kind: Toas
   return (
     <View
       aria-hidden={!isVisible}
-      className="mx-gutter flex-row items-center gap-2 rounded-card bg-selected px-4 py-3"
+      className="mx-16 flex-row items-center gap-2 rounded-card bg-selected px-4 py-3"
       style={{ boxShadow: tokens.shadows.floating }}
     >
       <Icon name={TOAST_ICONS[props.kind]} color="onSelected" />

@@ -49,14 +49,14 @@ export const flowDetail = {
       label: 'Approve',
       title: 'Approve this request?',
       placeholder: 'Add a note',
-      done: 'Request approved',
+      done: 'You approved {{name}}’s request',
     },
     decline: {
       label: 'Decline',
       title: 'Decline this request?',
       placeholder: 'What should {{name}} know?',
       commentRequired: 'Add a comment to decline.',
-      done: 'Request declined',
+      done: 'You declined {{name}}’s request',
     },
   },
   cancel: {

@@ -31,7 +31,7 @@ function DecisionSheet({ decision, isOpen, onClose, ...props }: DecisionSheetPro
   const name = props.requesterName;
   const action = useRequestAction({
     sendRequest: (comment: string) => props.onDecide(decision, comment || null),
-    successMessage: t(`${decision}.done`),
+    successMessage: t(`${decision}.done`, { name }),
     onClose,
     onReload: props.onReload,
     onSuccess: props.onDecided,
