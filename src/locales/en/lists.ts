@@ -52,6 +52,7 @@ export const lists = {
     stopSelecting: 'Stop selecting',
     selectedCount: '{{count}} selected',
     selectAll: 'Select all',
+    selectLoaded: 'Select first {{count}}',
     deselectAll: 'Deselect all',
     approve: 'Approve',
     approveSelected: 'Approve {{count}}',

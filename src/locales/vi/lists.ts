@@ -54,6 +54,7 @@ export const lists: typeof english = {
     stopSelecting: 'Dừng chọn',
     selectedCount: 'Đã chọn {{count}}',
     selectAll: 'Chọn tất cả',
+    selectLoaded: 'Chọn {{count}} mục đầu',
     deselectAll: 'Bỏ chọn tất cả',
     approve: 'Duyệt',
     approveSelected: 'Duyệt {{count}} mục',

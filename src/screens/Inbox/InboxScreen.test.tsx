@@ -135,6 +135,26 @@ describe('bulk approval', () => {
     expect(screen.getByText('Already decided')).toBeOnTheScreen();
   });
 
+  it('lists a failure before the approved items', async () => {
+    await renderInbox({
+      routes: { [LEAVE_APPROVAL]: createErrorResponse(409, 'already_decided') },
+    });
+    await selectAllItems();
+
+    await confirmApproval(2);
+
+    expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(/Already decided/);
+  });
+
+  it('offers to select the loaded items when the list has a further page', async () => {
+    const items = [createFlowInboxItem(), createLeaveInboxItem()];
+    await renderInbox({ routes: { 'GET /inbox': { items, nextCursor: 'page-2' } } });
+
+    await pressControl('button', 'Select several');
+
+    expect(screen.getByRole('button', { name: 'Select first 2' })).toBeOnTheScreen();
+  });
+
   it('does not send the remaining items after a timeout', async () => {
     const { api } = await renderInbox({ routes: { [FLOW_APPROVAL]: TIMEOUT_FAILURE } });
     await selectAllItems();

@@ -59,7 +59,13 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>) {
       query={query}
       controls={!isInboxEmpty && controls}
       footer={
-        selection.selectedItems && <SelectionFooter selection={selection} loadedItems={items} />
+        selection.selectedItems && (
+          <SelectionFooter
+            selection={selection}
+            loadedItems={items}
+            hasNextPage={query.hasNextPage}
+          />
+        )
       }
     >
       <InboxList

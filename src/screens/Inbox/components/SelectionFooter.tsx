@@ -12,21 +12,25 @@ import { BulkApprovalSheet } from './BulkApprovalSheet';
 interface SelectionFooterProps {
   selection: InboxSelection;
   loadedItems: InboxItem[];
+  hasNextPage: boolean;
 }
 
-export function SelectionFooter({ selection, loadedItems }: SelectionFooterProps) {
+export function SelectionFooter({ selection, loadedItems, hasNextPage }: SelectionFooterProps) {
   const { t } = useTranslation(['lists', 'common']);
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const selectedItems = selection.selectedItems ?? [];
   const count = selectedItems.length;
   const isAllSelected = count > 0 && count >= loadedItems.length;
+  const selectLabel = hasNextPage
+    ? t('inbox.selectLoaded', { count: loadedItems.length })
+    : t('inbox.selectAll');
   return (
     <>
       <FooterActions note={isOnline ? undefined : t('common:needsConnection')}>
         <Button
           variant="secondary"
-          label={t(isAllSelected ? 'inbox.deselectAll' : 'inbox.selectAll')}
+          label={isAllSelected ? t('inbox.deselectAll') : selectLabel}
           onPress={() => selection.setSelectedItems(isAllSelected ? [] : loadedItems)}
         />
         <Button
