@@ -94,8 +94,8 @@ function SheetContent({
   const body = children && <View className="shrink gap-3 px-gutter">{children}</View>;
   return (
     <View className="shrink gap-4 pb-4 pt-2">
-      <View className="flex-row items-center gap-2 pl-gutter pr-2">
-        <View className="flex-1 gap-0.5">
+      <View className="flex-row items-start gap-2 pl-gutter pr-2">
+        <View className="flex-1 gap-0.5 pt-2">
           <Typography role="heading" variant="title">
             {title}
           </Typography>

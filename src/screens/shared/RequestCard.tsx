@@ -11,6 +11,8 @@ import type { Tone } from '@/theme/colors';
 
 // A figure that would leave the title less width than this wraps below it.
 const MIN_TEXT_WIDTH = 148;
+// The same for the caption and the status or time beside it.
+const MIN_CAPTION_WIDTH = 128;
 
 /** What a request is and how much it asks for. */
 export interface RequestHeadline {
@@ -97,6 +99,7 @@ function Headline({ icon, title, reference, subtitle, figure, isSelected }: Requ
 }
 
 function Footer({ personName, caption, accessory, status, time }: RequestCardProps) {
+  const { fontScale } = useWindowDimensions();
   const timeText = (
     <Typography variant="detail" color="textMuted">
       {time}
@@ -104,9 +107,12 @@ function Footer({ personName, caption, accessory, status, time }: RequestCardPro
   );
   return (
     <View className="min-h-[26px] flex-row flex-wrap content-center items-center gap-2">
-      <View className="grow basis-32 flex-row items-center gap-2">
+      <View
+        className="shrink grow flex-row items-center gap-2"
+        style={{ flexBasis: MIN_CAPTION_WIDTH * fontScale }}
+      >
         {personName ? <Avatar name={personName} size="small" /> : null}
-        <Typography variant="detail" color="textMuted" className="flex-1">
+        <Typography variant="detail" color="textMuted" className="min-w-0 flex-1">
           {caption}
         </Typography>
       </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/primitives/Button';
 import { Typography } from '@/components/primitives/Typography';
@@ -15,14 +15,14 @@ import {
 import { sumColumn } from '@/forms/totals';
 import { isBlank } from '@/forms/values';
 import { useLanguage } from '@/locales/i18n';
-import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
 import { LabeledValue, ValueGrid, ValueLabel } from './LabeledValue';
 
 // A table can have 500 rows, which the screen mounts only as the user asks for them.
 const INITIAL_ROW_COUNT = 10;
 const ROW_COUNT_INCREMENT = 50;
-const MAX_INLINE_COLUMN_COUNT = { regular: 3, compact: 2 };
+// The share of the screen's width that a column needs: three fit at 390 pt, two at 320 pt.
+const MIN_COLUMN_WIDTH = 112;
 
 interface TableProps {
   field: FieldOfType<'table'>;
@@ -111,8 +111,8 @@ function Totals({ field, rows, className }: TableProps & { className: string }) 
 export function TableValue({ field, rows }: TableProps) {
   const { t } = useTranslation('flowDetail');
   const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
-  const maxColumnCount = MAX_INLINE_COLUMN_COUNT[useIsCompactLayout() ? 'compact' : 'regular'];
-  const isInline = field.columns.length <= maxColumnCount;
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = field.columns.length * MIN_COLUMN_WIDTH * fontScale <= width;
   const Rows = isInline ? InlineRows : RowCards;
 
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SectionHeading } from '@/components/composites/SectionHeading';
 import { Card } from '@/components/primitives/Card';
@@ -13,6 +13,9 @@ import { RequestStatusPill } from '@/screens/shared/RequestStatusPill';
 import type { Reassignment, TimelineStep } from '@/services/generated';
 
 import { StepMarker } from './StepMarker';
+
+// A status that would leave the name less width than this wraps below it.
+const MIN_NAME_WIDTH = 120;
 
 interface StepProps {
   step: TimelineStep;
@@ -73,6 +76,7 @@ function useStepTime({ step, isLast }: StepProps): string | null {
 function StepEntry({ step, isLast }: StepProps) {
   const { t } = useTranslation('flowDetail');
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
   const isViewer = useCurrentUser().id === step.approver?.id;
   const name = getApproverName(step, language);
   const notes = [useStepTime({ step, isLast }), ...describeStepRouting(step, language)];
@@ -83,7 +87,7 @@ function StepEntry({ step, isLast }: StepProps) {
       <StepMarker status={step.status} name={name} hasConnector={!isLast} />
       <View className={`flex-1 gap-1.5 ${isLast ? '' : 'pb-5'}`}>
         <View accessible className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="grow basis-[120px]">
+          <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
             <Typography variant="label">{isViewer ? t('timeline.you') : name}</Typography>
             {firstNote ? <Note>{firstNote}</Note> : null}
           </View>

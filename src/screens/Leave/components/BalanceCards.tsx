@@ -63,8 +63,8 @@ function BalanceCard({ balance }: { balance: BalanceSummary }) {
   const { t } = useTranslation('leave', { keyPrefix: 'balance' });
   const { formatDayCount, formatNumber } = useFormatters();
   return (
-    <Card className="grow justify-between gap-2.5">
-      <View>
+    <Card className="grow gap-2.5">
+      <View className="grow justify-between">
         <Typography variant="detail" weight="semibold" color="textMuted">
           {`${balance.leaveTypeName} · ${balance.year}`}
         </Typography>

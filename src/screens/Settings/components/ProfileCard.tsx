@@ -6,15 +6,17 @@ import { Card } from '@/components/primitives/Card';
 import { Divider } from '@/components/primitives/Divider';
 import { Typography } from '@/components/primitives/Typography';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
 export function ProfileCard() {
   const { t } = useTranslation('account');
   const { name, email, organization, manager } = useCurrentUser();
+  const isCompact = useIsCompactLayout();
   return (
     <Card className="gap-3.5">
-      <View className="flex-row items-center gap-3.5">
+      <View className={`gap-3.5 ${isCompact ? '' : 'flex-row items-center'}`}>
         <Avatar name={name} size="extraLarge" />
-        <View className="flex-1">
+        <View className="shrink">
           <Typography variant="title">{name}</Typography>
           <Typography variant="detail" color="textMuted">
             {email}
@@ -22,7 +24,7 @@ export function ProfileCard() {
         </View>
       </View>
       <Divider />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <ProfileField label={t('settings.organization')} value={organization.name} />
         {manager && <ProfileField label={t('settings.manager')} value={manager.name} />}
       </View>
@@ -32,7 +34,7 @@ export function ProfileCard() {
 
 function ProfileField({ label, value }: { label: string; value: string }) {
   return (
-    <View className="flex-1 gap-0.5">
+    <View className="min-w-[45%] shrink grow gap-0.5">
       <Typography variant="caption" color="textMuted">
         {label}
       </Typography>
