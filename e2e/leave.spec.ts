@@ -80,9 +80,14 @@ test('Acceptance check 9: Manager approves leave', async ({ page, openDevice }) 
   ).toBeVisible();
 });
 
-test('a one-day request needs only a date and Submit', async ({ page }) => {
-  await pressDay(page, await openLeaveForm(page));
+test('a one-day request for next month takes four taps from the Dashboard', async ({ page }) => {
+  // The second Tuesday of a month is never a holiday of the seed.
+  const secondTuesday = page.getByRole('button', { name: /^Tuesday/ }).nth(1);
+  await signIn(page, 'coordinator');
 
+  await pressButton(page, 'Apply leave');
+  await pressButton(page, 'Next month');
+  await secondTuesday.click();
   await pressButton(page, 'Submit');
 
   await expect(page.getByRole('heading', { name: 'Leave request' })).toBeVisible();
