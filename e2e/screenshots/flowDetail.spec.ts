@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { ACCOUNTS } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureSheet } from '../support/captureScreen';
 import { getButton, getSheet, getVisibleText } from '../support/controls';
 import {
   chooseMenuItem,
@@ -16,17 +14,6 @@ import { signInToApi } from '../support/server';
 import { signIn } from '../support/signIn';
 import { expect, test } from '../support/test';
 
-async function captureSheet(page: Page, title: string, name: string): Promise<void> {
-  // A trial click waits until the sheet has stopped moving.
-  await getSheet(page).getByRole('heading', { name: title }).click({ trial: true });
-  await captureScreen(page, name);
-}
-
-async function captureScrolledTo(page: Page, text: string, name: string): Promise<void> {
-  await getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, name);
-}
-
 test('deciding', async ({ page, context }) => {
   const receipt = await createPdfFile(context, 'Train ticket.pdf');
   const flow = await submitExpenseClaim(await signInToApi('employee'), {}, [receipt]);
@@ -35,20 +22,20 @@ test('deciding', async ({ page, context }) => {
   await captureScreen(page, 'flow-waiting-for-you');
 
   await getButton(page, 'Approve').click();
-  await captureSheet(page, 'Approve this request?', 'flow-approve');
+  await captureSheet(page, 'flow-approve');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Decline').click();
   await getButton(getSheet(page), 'Decline').click();
-  await captureSheet(page, 'Decline this request?', 'flow-decline');
+  await captureSheet(page, 'flow-decline', 'Decline this request?');
   await getButton(page, 'Close').click();
 
   await chooseMenuItem(page, 'Reassign');
   const colleague = page.getByRole('radio', { name: ACCOUNTS.accountant.name });
   await expect(colleague).toBeVisible();
-  await captureSheet(page, 'Who should decide?', 'flow-reassign-picker');
+  await captureSheet(page, 'flow-reassign-picker', 'Who should decide?');
   await colleague.click();
-  await captureSheet(page, 'Reassign to', 'flow-reassign-comment');
+  await captureSheet(page, 'flow-reassign-comment', 'Reassign to');
   await getButton(page, 'Close').click();
   await expect(getSheet(page)).toBeHidden();
 
@@ -65,9 +52,9 @@ test('own flow', async ({ page }) => {
   await captureScreen(page, 'flow-pending');
 
   await getButton(page, 'More actions').click();
-  await captureSheet(page, 'More actions', 'flow-menu');
+  await captureSheet(page, 'flow-menu');
   await getButton(page, 'Cancel request').click();
-  await captureSheet(page, 'Cancel this request?', 'flow-cancel');
+  await captureSheet(page, 'flow-cancel', 'Cancel this request?');
   await getButton(page, 'Keep request').click();
   await expect(getSheet(page)).toBeHidden();
 
@@ -79,7 +66,7 @@ test('own flow', async ({ page }) => {
 test('all field types', async ({ page, context }) => {
   await openFlowAs(page, 'employee', await completeSiteInspection(context));
   await captureScreen(page, 'flow-completed');
-  await captureScrolledTo(page, 'Total', 'flow-completed-attachments');
+  await captureScreen(page, 'flow-completed-attachments', getVisibleText(page, 'Total'));
 });
 
 test('wide table and rerouted steps', async ({ page }) => {
@@ -107,7 +94,7 @@ test('wide table and rerouted steps', async ({ page }) => {
 
   await openFlowAs(page, 'operations', flow);
   await captureScreen(page, 'flow-wide-table');
-  await captureScrolledTo(page, 'Approvals', 'flow-timeline');
+  await captureScreen(page, 'flow-timeline', getVisibleText(page, 'Approvals'));
 });
 
 test('without content', async ({ page }) => {

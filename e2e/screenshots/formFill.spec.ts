@@ -18,10 +18,6 @@ import { expect, test } from '../support/test';
 
 test.beforeEach(({ page }) => signIn(page, 'employee'));
 
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
 test('loading', async ({ page }) => {
   await hangRoute(page, 'GET /forms/*');
   await chooseForm(page, 'Expense claim');
@@ -58,9 +54,12 @@ test('expense claim', async ({ page, context }) => {
   await captureScreen(page, 'form-fill-date-sheet');
 });
 
-test('submission states', async ({ page }) => {
+test('submission states', async ({ page, context }) => {
   await openForm(page, 'Expense claim');
   await fillExpenseClaim(page, 'Team lunch and taxi');
+  await uploadFile(page, 'Files, for Receipts', await createPdfFile(context, 'Receipts.pdf'));
+  await captureScreen(page, 'form-fill-filled');
+
   await failRoute(page, 'POST /flows/*/submit');
   await getButton(page, 'Submit').click();
   await expect(page.getByText(/couldn’t confirm/)).toBeVisible();
@@ -94,8 +93,7 @@ test('upload states', async ({ page, context }) => {
   await attachFiles(page, 'Photos, for Receipts', [await createPhotoFile(context, 'Lunch.jpg')]);
   await page.evaluate(() => localStorage.setItem('dev.cameraPermission', 'denied'));
   await getButton(page, 'Camera, for Receipts').click();
-  await scrollToTop(page.getByText('Receipts', { exact: true }));
-  await captureScreen(page, 'form-fill-uploads');
+  await captureScreen(page, 'form-fill-uploads', page.getByText('Receipts', { exact: true }));
 
   await goOffline(page);
   await captureScreen(page, 'form-fill-offline');
@@ -110,8 +108,7 @@ test('wide table', async ({ page }) => {
   await getTextbox(page, 'Amount, row 1').fill('1250000.50');
   await getTextbox(page, 'VAT, row 1').fill('250,000');
   await getTextbox(page, 'VAT, row 1').blur();
-  await scrollToTop(page.getByText(/^Items/));
-  await captureScreen(page, 'form-fill-wide-table');
+  await captureScreen(page, 'form-fill-wide-table', page.getByText(/^Items/));
 });
 
 test('all field types', async ({ page, context }) => {
@@ -121,20 +118,16 @@ test('all field types', async ({ page, context }) => {
   await fillSiteInspection(page, photo, report);
   await expect(getButton(page, 'Submit')).toBeEnabled();
 
-  await scrollToTop(page.getByText('Site *'));
-  await captureScreen(page, 'form-fill-types-top');
-  await scrollToTop(page.getByText('Overall condition *'));
-  await captureScreen(page, 'form-fill-types-middle');
-  await scrollToTop(getButton(page, 'Remove Signature.png'));
-  await captureScreen(page, 'form-fill-types-bottom');
+  await captureScreen(page, 'form-fill-types-top', page.getByText('Site *'));
+  await captureScreen(page, 'form-fill-types-middle', page.getByText('Overall condition *'));
+  await captureScreen(page, 'form-fill-types-bottom', getButton(page, 'Remove Signature.png'));
 });
 
 test('signature', async ({ page }) => {
   await openForm(page, 'Contract review');
   await getButton(page, 'Submit').click();
   await expect(page.getByText('Sign to continue.')).toBeVisible();
-  await scrollToTop(page.getByText('Sign to continue.'));
-  await captureScreen(page, 'form-fill-required');
+  await captureScreen(page, 'form-fill-required', page.getByText('Sign to continue.'));
 
   await getButton(page, 'Sign Signature').click();
   await drawSignature(page);

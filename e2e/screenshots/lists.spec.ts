@@ -1,6 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLoading,
+  captureScreen,
+  captureSheet,
+  captureWithText,
+} from '../support/captureScreen';
 import { chooseOption, getRow, openTab, pressButton, searchFor } from '../support/controls';
 import { decideStep, submitExpenseClaim } from '../support/flows';
 import { failRoute, goOffline, hangRoute, stubRoute } from '../support/network';
@@ -14,22 +17,6 @@ const LONG_CLAIM = {
     'Three-day accessibility workshop with the regional purchasing consortium, Llanfairpwllgwyngyll',
   expenses: [{ item: 'Venue', amount: '128450990.50' }],
 };
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-async function captureLoading(page: Page, name: string) {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(page, name);
-}
-
-async function captureSheet(page: Page, name: string) {
-  // A trial click waits until the sheet has stopped moving.
-  await page.getByRole('button', { name: 'Close' }).click({ trial: true });
-  await captureScreen(page, name);
-}
 
 test('dashboard', async ({ page }) => {
   await submitExpenseClaim(await signInToApi('manager'));
@@ -92,6 +79,8 @@ test('start flow', async ({ page }) => {
   await restoreRoute();
   await pressButton(page, 'Check again');
   await captureWithText(page, 'Training request', 'start-flow');
+  await searchFor(page, 'zeppelin');
+  await captureWithText(page, 'Nothing matches', 'start-flow-no-results');
 });
 
 test('my flows', async ({ page }) => {

@@ -1,8 +1,36 @@
 import type { Page } from '@playwright/test';
 
+interface ReactHook {
+  next?: ReactHook | null;
+  memoizedState?: { fontScale?: number } | null;
+  queue?: { dispatch: (state: object) => void } | null;
+}
+
 interface ReactFiber {
   return: ReactFiber | null;
+  memoizedState: ReactHook | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/**
+ * Makes each mounted `useWindowDimensions` return `fontScale`, which is always 1 in a browser, so
+ * that components choose their layouts for large text. The next resize resets it.
+ */
+export async function reportFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((reportedScale) => {
+    const fibers = new Set<ReactFiber>();
+    for (const element of document.querySelectorAll('div')) {
+      const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+      for (let fiber = fiberEntry?.[1]; fiber; fiber = fiber.return) fibers.add(fiber);
+    }
+    for (const fiber of fibers) {
+      for (let hook: ReactHook['next'] = fiber.memoizedState; hook; hook = hook.next) {
+        if (hook.queue && hook.memoizedState?.fontScale) {
+          hook.queue.dispatch({ ...hook.memoizedState, fontScale: reportedScale });
+        }
+      }
+    }
+  }, fontScale);
 }
 
 /**
