@@ -18,9 +18,10 @@ from countersign.auth.tasks import send_code_mail
 from countersign.core.clock import get_now
 from countersign.core.tasks import CeleryTaskQueue, configure_celery
 from dev.ports import find_free_port
-from tests.auth.requests import get_error, log_in, request_challenge, verify_code
+from tests.auth.requests import log_in, request_challenge, verify_code
 from tests.factories import get_auth_headers, get_token
 from tests.flows.factories import create_pending_flow
+from tests.responses import get_error
 from tests.servers import (
     WAIT_TIMEOUT_SECONDS,
     MailServer,

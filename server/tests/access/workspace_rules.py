@@ -76,7 +76,7 @@ PEOPLE_RULES = [
     Rule("GET /admin/people/new", ADMINISTRATORS),
     Rule("POST /admin/people/new", ADMINISTRATORS, PERSON),
     Rule("GET /admin/people/$owner", OWN_ADMINISTRATOR),
-    Rule("POST /admin/people/$owner", OWN_ADMINISTRATOR, PERSON),
+    Rule("POST /admin/people/$owner", OWN_ADMINISTRATOR, PERSON | {"manager": "$person_email"}),
     Rule("POST /admin/people/$new_person/invitation", OWN_ADMINISTRATOR),
     Rule("POST /admin/people/$owner/temporary-password", OWN_ADMINISTRATOR),
     Rule("POST /admin/people/$owner/devices/$device/revoke", OWN_ADMINISTRATOR),

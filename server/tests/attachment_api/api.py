@@ -19,7 +19,7 @@ async def upload_to_leave(client, user, request_id, **options):
     return await upload_file(client, user, ownerType="leave", ownerId=request_id, **options)
 
 
-async def download(client, user, attachment_id):
+async def download_attachment(client, user, attachment_id):
     return await client.get(f"/attachments/{attachment_id}", headers=get_auth_headers(user))
 
 

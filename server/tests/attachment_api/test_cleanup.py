@@ -8,7 +8,7 @@ from sqlalchemy import delete
 from countersign.attachments.cleanup import delete_expired_uploads, delete_unreferenced_files
 from countersign.attachments.models import Attachment
 from countersign.core.clock import get_now
-from tests.attachment_api.api import delete_attachment, download, upload_to_leave
+from tests.attachment_api.api import delete_attachment, download_attachment, upload_to_leave
 from tests.attachments.files import PDF, list_stored_files
 from tests.factories import get_auth_headers
 from tests.flows.api import post_action
@@ -30,14 +30,14 @@ async def test_unreferenced_upload_lasts_24_hours(
 
     await clean_up(session, settings, after_hours=hours)
 
-    assert (await download(client, employee, attachment["id"])).status_code == status_code
+    assert (await download_attachment(client, employee, attachment["id"])).status_code == status_code
     assert len(list_stored_files(settings)) == file_count
 
 
 async def test_attachment_of_a_draft_stays(client, session, settings, employee, receipt_id):
     await clean_up(session, settings, after_hours=1000)
 
-    assert (await download(client, employee, receipt_id)).content == PDF
+    assert (await download_attachment(client, employee, receipt_id)).content == PDF
 
 
 async def test_file_of_a_deleted_attachment_is_deleted(client, session, settings, employee):
@@ -59,7 +59,7 @@ async def test_file_stays_when_a_copy_that_shares_it_is_deleted(
 
     await clean_up(session, settings, after_hours=25)
 
-    assert (await download(client, employee, receipt_id)).content == PDF
+    assert (await download_attachment(client, employee, receipt_id)).content == PDF
 
 
 async def test_empty_database_deletes_no_file(session, settings):

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from countersign.forms.publishing import publish_form_version
-from tests.attachment_api.api import download, upload_file, upload_to_flow
+from tests.attachment_api.api import download_attachment, upload_file, upload_to_flow
 from tests.attachments.files import PDF, PNG
 from tests.delegations.factories import create_delegation
 from tests.factories import create_organization, create_user, get_auth_headers
@@ -39,7 +39,9 @@ async def test_approver_and_delegate_can_download(client, session, organization,
     delegate = await create_user(session, organization)
     await create_delegation(session, delegator=manager, delegate=delegate)
 
-    assert [(await download(client, user, receipt_id)).content for user in (manager, delegate)] == [PDF, PDF]
+    assert [
+        (await download_attachment(client, user, receipt_id)).content for user in (manager, delegate)
+    ] == [PDF, PDF]
 
 
 @pytest.mark.usefixtures("pending_flow")
@@ -47,12 +49,14 @@ async def test_colleague_and_outsider_get_404(client, session, organization, man
     colleague = await create_user(session, organization, manager=manager)
     outsider = await create_user(session, await create_organization(session))
 
-    assert {(await download(client, user, receipt_id)).status_code for user in (colleague, outsider)} == {404}
+    assert {
+        (await download_attachment(client, user, receipt_id)).status_code for user in (colleague, outsider)
+    } == {404}
 
 
 @pytest.mark.usefixtures("draft_with_receipt")
 async def test_manager_cannot_download_from_a_draft(client, manager, receipt_id):
-    assert (await download(client, manager, receipt_id)).status_code == 404
+    assert (await download_attachment(client, manager, receipt_id)).status_code == 404
 
 
 async def test_values_may_refer_to_an_upload_afterwards(client, employee, draft, receipt_id):
@@ -98,7 +102,7 @@ async def test_submit_deletes_uploads_that_no_value_refers_to(client, employee, 
 
     await post_action(client, employee, draft, "submit")
 
-    assert (await download(client, employee, receipt_id)).status_code == 404
+    assert (await download_attachment(client, employee, receipt_id)).status_code == 404
 
 
 async def test_removing_an_id_from_the_values_deletes_the_attachment(
@@ -106,13 +110,13 @@ async def test_removing_an_id_from_the_values_deletes_the_attachment(
 ):
     await save_values(client, employee, draft_with_receipt, receipts=[])
 
-    assert (await download(client, employee, receipt_id)).status_code == 404
+    assert (await download_attachment(client, employee, receipt_id)).status_code == 404
 
 
 async def test_deleting_a_draft_deletes_its_attachments(client, employee, draft_with_receipt, receipt_id):
     await client.delete(f"/flows/{draft_with_receipt.id}", headers=get_auth_headers(employee))
 
-    assert (await download(client, employee, receipt_id)).status_code == 404
+    assert (await download_attachment(client, employee, receipt_id)).status_code == 404
 
 
 async def test_copy_has_the_files_but_not_the_signature(client, employee, draft_with_receipt, receipt_id):
@@ -128,7 +132,7 @@ async def test_copy_has_the_files_but_not_the_signature(client, employee, draft_
 
     [attachment] = copy["attachments"]
     assert copy["values"] == EXPENSE_VALUES | {"receipts": [attachment["id"]]}
-    assert (await download(client, employee, attachment["id"])).content == PDF
+    assert (await download_attachment(client, employee, attachment["id"])).content == PDF
 
 
 async def test_copy_keeps_the_order_of_the_files(client, session, employee):

@@ -2,10 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.attachment_api.api import delete_attachment, download, upload_to_leave
+from tests.attachment_api.api import delete_attachment, download_attachment, upload_to_leave
 from tests.factories import create_user, get_auth_headers
-from tests.flows.api import get_error
 from tests.leave.factories import create_balance, create_leave_type
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -27,8 +27,8 @@ async def submitted_request(client, session, organization, employee, request_id,
 
 
 async def test_only_the_uploader_sees_a_file_before_its_request_exists(client, employee, manager, note_id):
-    assert (await download(client, employee, note_id)).status_code == 200
-    assert (await download(client, manager, note_id)).status_code == 404
+    assert (await download_attachment(client, employee, note_id)).status_code == 200
+    assert (await download_attachment(client, manager, note_id)).status_code == 404
 
 
 @pytest.mark.usefixtures("note_id")

@@ -9,11 +9,12 @@ from sqlalchemy import func, select
 
 from countersign.attachment_api.multipart import MAX_FILE_SIZE_BYTES
 from countersign.attachments.models import Attachment
-from tests.attachment_api.api import delete_attachment, download, upload_file, upload_to_flow
+from tests.attachment_api.api import delete_attachment, download_attachment, upload_file, upload_to_flow
 from tests.attachments.files import JPEG, PDF, list_stored_files
 from tests.factories import get_auth_headers
-from tests.flows.api import get_error, post_action
+from tests.flows.api import post_action
 from tests.flows.factories import create_draft
+from tests.responses import get_error
 
 MEGABYTE = 1024 * 1024
 
@@ -42,7 +43,7 @@ async def count_attachments(session):
 async def test_uploaded_file_downloads_unchanged(client, employee, draft):
     attachment = (await upload_to_flow(client, employee, draft)).json()
 
-    response = await download(client, employee, attachment["id"])
+    response = await download_attachment(client, employee, attachment["id"])
 
     assert (response.content, response.headers["content-type"]) == (PDF, "application/pdf")
     assert attachment["sizeBytes"] == len(PDF)
@@ -52,7 +53,7 @@ async def test_uploaded_file_downloads_unchanged(client, employee, draft):
 async def test_file_downloads_under_its_unicode_name(client, employee, draft, encode_name):
     attachment = (await upload_to_flow(client, employee, draft, name=encode_name("領収書 März.pdf"))).json()
 
-    response = await download(client, employee, attachment["id"])
+    response = await download_attachment(client, employee, attachment["id"])
 
     assert (
         response.headers["content-disposition"] == f"attachment; filename*=utf-8''{quote('領収書 März.pdf')}"
@@ -203,7 +204,7 @@ async def test_submitted_flow_takes_no_upload(client, employee, draft):
 
 async def test_attachment_of_a_draft_can_be_deleted(client, employee, draft_with_receipt, receipt_id):
     assert (await delete_attachment(client, employee, receipt_id)).status_code == 204
-    assert (await download(client, employee, receipt_id)).status_code == 404
+    assert (await download_attachment(client, employee, receipt_id)).status_code == 404
 
 
 async def test_attachment_of_a_submitted_flow_cannot_be_deleted(

@@ -45,7 +45,3 @@ async def change_password(client, token, *, current_password=PASSWORD, new_passw
 
 async def list_audit_actions(session):
     return list(await session.scalars(select(AuditEntry.action).order_by(AuditEntry.created_at)))
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -12,7 +12,8 @@ from countersign.auth.tasks import delete_expired_rows, send_code_mail
 from countersign.core.clock import get_now
 from countersign.users.models import Language
 from dev.settings import FIXED_CODE
-from tests.auth.requests import WRONG_CODE, get_error, request_challenge, resend_code, verify_code
+from tests.auth.requests import WRONG_CODE, request_challenge, resend_code, verify_code
+from tests.responses import get_error
 
 SECOND_CODE = "048291"
 

@@ -4,8 +4,9 @@ import pytest
 
 from countersign.core.clock import get_now
 from countersign.devices.models import Device
-from tests.auth.requests import get_error, get_profile, list_audit_actions, log_in, sign_in
+from tests.auth.requests import get_profile, list_audit_actions, log_in, sign_in
 from tests.factories import create_device, get_auth_headers, get_default_device_id, get_device_token
+from tests.responses import get_error
 
 PUSH_TOKEN_PATH = "/devices/current/push-token"
 

@@ -5,7 +5,6 @@ from dev.settings import FIXED_CODE
 from tests.auth.requests import (
     NEW_PASSWORD,
     WRONG_CODE,
-    get_error,
     get_profile,
     log_in,
     request_challenge,
@@ -13,6 +12,7 @@ from tests.auth.requests import (
     verify_code,
 )
 from tests.factories import get_auth_headers, get_token
+from tests.responses import get_error
 
 
 async def request_reset(client, email, device_secret):

@@ -13,7 +13,6 @@ from tests.auth.requests import (
     NEW_PASSWORD,
     WRONG_PASSWORD,
     change_password,
-    get_error,
     get_profile,
     list_audit_actions,
     log_in,
@@ -22,6 +21,7 @@ from tests.auth.requests import (
     verify_code,
 )
 from tests.factories import get_bearer_headers, get_token
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -6,8 +6,9 @@ from countersign.auth.errors import SessionEndedError
 from countersign.auth.passwords import issue_temporary_password
 from countersign.devices.models import Device
 from dev.accounts import PASSWORD
-from tests.auth.requests import WRONG_PASSWORD, get_error, get_profile, list_audit_actions, log_in, sign_in
+from tests.auth.requests import WRONG_PASSWORD, get_profile, list_audit_actions, log_in, sign_in
 from tests.factories import create_user, get_bearer_headers
+from tests.responses import get_error
 
 
 async def test_untrusted_device_gets_a_challenge_and_no_token(client, user):

@@ -7,12 +7,12 @@ from tests.auth.requests import (
     WRONG_CODE,
     WRONG_PASSWORD,
     change_password,
-    get_error,
     log_in,
     request_challenge,
     verify_code,
 )
 from tests.factories import get_token
+from tests.responses import get_error
 
 
 async def exhaust_password_attempts(client, email):
@@ -35,7 +35,7 @@ async def test_unknown_email_is_throttled_too(client):
     assert get_error(await log_in(client, "nobody@example.com")) == (429, "throttled")
 
 
-async def test_throttle_spares_other_emails(client, user):
+async def test_throttle_does_not_apply_to_other_emails(client, user):
     await exhaust_password_attempts(client, "nobody@example.com")
 
     assert (await log_in(client, user.email)).status_code == 200

@@ -6,8 +6,9 @@ import pytest
 from countersign.auth.tokens import TOKEN_LIFETIME
 from countersign.core.clock import get_now
 from countersign.devices.models import Device
-from tests.auth.requests import get_error, get_profile
+from tests.auth.requests import get_profile
 from tests.factories import get_auth_headers, get_default_device_id, get_token
+from tests.responses import get_error
 
 
 async def test_request_without_a_token_returns_401(client):

@@ -11,8 +11,9 @@ from sqlalchemy.exc import DBAPIError
 from countersign.core.logging import configure_logging, format_exception
 from dev.accounts import PASSWORD
 from dev.settings import FIXED_CODE
-from tests.auth.requests import get_error, log_in, sign_in
+from tests.auth.requests import log_in, sign_in
 from tests.factories import get_bearer_headers
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -11,8 +11,9 @@ from countersign.core.database import create_pooled_engine, create_session_facto
 from countersign.core.middleware import MAX_BODY_SIZE_BYTES
 from countersign.core.pagination import encode_cursor
 from dev.ports import find_free_port
-from tests.auth.requests import get_error, log_in
+from tests.auth.requests import log_in
 from tests.factories import get_auth_headers, get_bearer_headers
+from tests.responses import get_error
 from tests.servers import serve_app
 
 JSON_HEADERS = {"Content-Type": "application/json"}

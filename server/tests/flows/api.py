@@ -44,10 +44,6 @@ async def list_titles(client, user, **query):
     return [item["title"] for item in page["items"]]
 
 
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
 def list_approver_names(steps):
     return [step["approver"] and step["approver"]["name"] for step in steps]
 

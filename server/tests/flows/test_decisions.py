@@ -1,15 +1,9 @@
 import pytest
 
-from tests.flows.api import (
-    act_on_step,
-    get_detail,
-    get_error,
-    list_audit_actions,
-    list_notification_kinds,
-    post_action,
-)
+from tests.flows.api import act_on_step, get_detail, list_audit_actions, list_notification_kinds, post_action
 from tests.flows.factories import create_pending_flow, decide_pending_step
 from tests.forms.factories import build_conditional_step, create_published_form
+from tests.responses import get_error
 
 
 async def test_approval_moves_the_flow_to_the_next_step(client, manager, pending_flow):
@@ -25,14 +19,21 @@ async def test_approval_notifies_the_next_approver(client, session, manager, fin
     assert await list_notification_kinds(session, finance) == ["step_assigned"]
 
 
-async def test_last_approval_completes_the_flow_and_notifies_the_initiator(
-    client, session, employee, manager, finance, pending_flow
-):
+async def test_last_approval_completes_the_flow(client, session, manager, finance, pending_flow):
     await decide_pending_step(session, pending_flow, manager)
 
     flow = (await act_on_step(client, finance, pending_flow.steps[1])).json()
 
     assert (flow["status"], flow["currentStep"]) == ("completed", None)
+
+
+async def test_last_approval_notifies_the_initiator(
+    client, session, employee, manager, finance, pending_flow
+):
+    await decide_pending_step(session, pending_flow, manager)
+
+    await act_on_step(client, finance, pending_flow.steps[1])
+
     assert await list_notification_kinds(session, employee) == ["flow_completed"]
 
 
@@ -63,16 +64,16 @@ async def test_decline_rejects_the_flow_and_skips_the_remaining_steps(client, ma
     assert (flow["steps"][0]["comment"], flow["steps"][1]["skipReason"]) == ("No receipt", "flow_rejected")
 
 
-async def test_decline_is_audited_and_notifies_the_initiator(
-    client, session, employee, manager, pending_flow
-):
+async def test_decline_is_audited(client, session, manager, pending_flow):
     await act_on_step(client, manager, pending_flow.steps[0], "decline", "No receipt")
 
-    assert await list_audit_actions(session, pending_flow) == [
-        "flow.rejected",
-        "flow.submitted",
-        "step.declined",
-    ]
+    actions = await list_audit_actions(session, pending_flow)
+    assert actions == ["flow.rejected", "flow.submitted", "step.declined"]
+
+
+async def test_decline_notifies_the_initiator(client, session, employee, manager, pending_flow):
+    await act_on_step(client, manager, pending_flow.steps[0], "decline", "No receipt")
+
     assert await list_notification_kinds(session, employee) == ["flow_rejected"]
 
 

@@ -5,9 +5,10 @@ import pytest
 
 from countersign.forms.publishing import publish_form_version, set_form_active
 from tests.factories import get_auth_headers
-from tests.flows.api import get_detail, get_error, get_flow, list_titles, post_action, put_draft
+from tests.flows.api import get_detail, get_flow, list_titles, post_action, put_draft
 from tests.flows.factories import create_completed_flow, create_rejected_flow
 from tests.forms.factories import EXPENSE_FIELDS, EXPENSE_VALUES, build_definition, create_published_form
+from tests.responses import get_error
 
 
 async def delete_flow(client, user, flow):

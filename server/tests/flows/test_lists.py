@@ -8,7 +8,7 @@ from countersign.flows.denormalization import refresh_initiator_managers
 from countersign.flows.lists import FlowFilters, FlowScope, count_flows
 from countersign.flows.models import FlowStatus
 from tests.delegations.factories import create_delegation
-from tests.flows.api import get_detail, get_error, get_list, list_titles
+from tests.flows.api import get_detail, get_list, list_titles
 from tests.flows.factories import (
     create_completed_flow,
     create_draft,
@@ -16,6 +16,7 @@ from tests.flows.factories import (
     create_rejected_flow,
 )
 from tests.forms.factories import create_published_form
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -7,7 +7,6 @@ from tests.factories import create_organization, create_user
 from tests.flows.api import (
     act_on_step,
     get_detail,
-    get_error,
     get_flow,
     list_notification_kinds,
     list_titles,
@@ -15,6 +14,7 @@ from tests.flows.api import (
 )
 from tests.flows.factories import create_pending_flow, decide_pending_step
 from tests.forms.factories import create_published_form
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -9,7 +9,6 @@ import pytest
 from tests.flows.api import (
     act_on_step,
     get_detail,
-    get_error,
     list_audit_actions,
     list_titles,
     post_action,
@@ -18,6 +17,7 @@ from tests.flows.api import (
 )
 from tests.flows.factories import create_draft, create_pending_flow
 from tests.forms.factories import EXPENSE_VALUES
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("real_commits")
 

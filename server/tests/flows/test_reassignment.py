@@ -8,7 +8,6 @@ from tests.factories import create_organization, create_user
 from tests.flows.api import (
     act_on_step,
     get_detail,
-    get_error,
     get_flow,
     list_approver_names,
     list_audit_actions,
@@ -16,6 +15,7 @@ from tests.flows.api import (
     reassign_step,
 )
 from tests.flows.factories import create_pending_flow, decide_pending_step
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -43,12 +43,15 @@ async def test_timeline_shows_the_reassignment(client, manager, colleague, pendi
     assert entry["comment"] == "Your project"
 
 
-async def test_reassignment_is_audited_and_notifies_the_colleague(
-    client, session, manager, colleague, pending_flow
-):
+async def test_reassignment_is_audited(client, session, manager, colleague, pending_flow):
     await reassign_step(client, manager, pending_flow.steps[0], colleague)
 
     assert await list_audit_actions(session, pending_flow) == ["flow.submitted", "step.reassigned"]
+
+
+async def test_reassignment_notifies_the_colleague(client, session, manager, colleague, pending_flow):
+    await reassign_step(client, manager, pending_flow.steps[0], colleague)
+
     assert await list_notification_kinds(session, colleague) == ["step_reassigned"]
 
 

@@ -2,9 +2,10 @@ import pytest
 
 from tests.delegations.factories import create_delegation
 from tests.factories import create_user, get_auth_headers
-from tests.flows.api import get_detail, get_error, list_approver_names, post_action
+from tests.flows.api import get_detail, list_approver_names, post_action
 from tests.flows.factories import create_draft
 from tests.forms.factories import EXPENSE_FIELDS, build_conditional_step, create_published_form
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -17,11 +18,11 @@ async def fallback(session, organization):
 
 @pytest.fixture
 def submit_with_chain(client, session):
-    async def submit(initiator, chain):
+    async def submit_flow(initiator, chain):
         form = await create_published_form(session, initiator, chain=chain)
         return await post_action(client, initiator, await create_draft(session, initiator, form), "submit")
 
-    return submit
+    return submit_flow
 
 
 def describe_steps(response):

@@ -2,8 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.attachment_api.api import upload_to_leave
 from tests.delegations.factories import create_delegation
-from tests.factories import create_organization, create_user, get_auth_headers
+from tests.factories import create_organization, create_user
 
 ACTIONS = ("canDecide", "canCancel", "canWithdraw", "canCancelWithdrawal")
 
@@ -82,15 +83,7 @@ async def test_actions_on_a_pending_withdrawal(leave, employee, manager):
 
 
 async def upload_note(client, user, request_id):
-    attachment_id = str(uuid4())
-    response = await client.post(
-        "/attachments",
-        data={"id": attachment_id, "ownerType": "leave", "ownerId": request_id},
-        files={"file": ("Sick note.pdf", b"%PDF-1.7\n%%EOF\n", "application/pdf")},
-        headers=get_auth_headers(user),
-    )
-    response.raise_for_status()
-    return attachment_id
+    return (await upload_to_leave(client, user, request_id)).raise_for_status().json()["id"]
 
 
 async def test_attachment_is_visible_like_its_request(leave, client, employee, manager, colleague):

@@ -107,7 +107,7 @@ async def test_revocation_closes_the_socket_of_that_device(socket_url, client, s
         assert await receive_close_code(websocket) == 4401
 
 
-async def test_revocation_spares_the_sockets_of_other_devices(websocket, client, session, employee):
+async def test_revocation_keeps_the_sockets_of_other_devices_open(websocket, client, session, employee):
     device = await create_device(session, employee)
     await session.commit()
     await client.delete(f"/devices/{device.id}", headers=get_auth_headers(employee))

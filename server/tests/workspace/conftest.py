@@ -1,5 +1,6 @@
 import pytest
 
+from tests.factories import create_user
 from tests.leave.fixtures import administrator, leave, leave_type
 from tests.workspace.browser import WorkspaceBrowser
 
@@ -14,3 +15,8 @@ def signed_out_browser(client):
 @pytest.fixture
 def browser(client, administrator):
     return WorkspaceBrowser(client).use_session_of(administrator)
+
+
+@pytest.fixture
+async def successor(session, organization):
+    return await create_user(session, organization, name="Test Successor")

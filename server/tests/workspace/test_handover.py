@@ -3,16 +3,10 @@
 import pytest
 
 from countersign.realtime.events import EventType
-from tests.factories import create_user
 from tests.flows.api import list_notification_kinds
 from tests.workspace.browser import get_text
 
 REFUSAL_TEXT = "Nobody would be left to decide the leave of Test Employee"
-
-
-@pytest.fixture
-async def successor(session, organization):
-    return await create_user(session, organization, name="Test Successor")
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from tests.forms.factories import create_published_form
 from tests.workspace.browser import get_field_error, get_text, list_audit_entries
 
 
-async def deactivate(browser, user, **values):
+async def deactivate_user(browser, user, **values):
     return await browser.post(f"/people/{user.id}/deactivate", **values)
 
 
@@ -39,7 +39,7 @@ async def test_revoked_device_is_signed_out(browser, client, employee):
 
 
 async def test_sessions_stay_ended_after_reactivation(browser, client, session, employee):
-    await deactivate(browser, employee)
+    await deactivate_user(browser, employee)
     await browser.post(f"/people/{employee.id}/reactivate")
 
     await session.refresh(employee)
@@ -48,7 +48,7 @@ async def test_sessions_stay_ended_after_reactivation(browser, client, session, 
 
 
 async def test_deactivation_is_audited(browser, session, administrator, employee):
-    await deactivate(browser, employee)
+    await deactivate_user(browser, employee)
 
     (entry,) = await list_audit_entries(session, "user.deactivated")
     assert (entry.actor_id, entry.target_id) == (administrator.id, employee.id)
@@ -59,7 +59,7 @@ async def test_deactivation_moves_pending_and_waiting_steps(browser, client, ses
     form = await create_published_form(session, manager, chain=["manager", manager])
     flow = await create_pending_flow(session, employee, form)
 
-    await deactivate(browser, manager, successor=successor.email)
+    await deactivate_user(browser, manager, successor=successor.email)
 
     assert await list_assignee_ids(client, flow, employee) == [str(successor.id)] * 2
 
@@ -67,7 +67,7 @@ async def test_deactivation_moves_pending_and_waiting_steps(browser, client, ses
 async def test_open_step_without_a_successor_changes_nothing(browser, client, session, employee, manager):
     await create_pending_flow(session, employee)
 
-    response = await deactivate(browser, manager)
+    response = await deactivate_user(browser, manager)
 
     assert get_field_error(response, "successor") == "Choose a person."
     assert (await client.get("/me", headers=get_auth_headers(manager))).json()["isManager"]
@@ -77,7 +77,7 @@ async def test_administrator_cannot_inherit_their_own_request(browser, session, 
     administrator.manager_id = manager.id
     await create_pending_flow(session, administrator)
 
-    response = await deactivate(browser, manager, successor=administrator.email)
+    response = await deactivate_user(browser, manager, successor=administrator.email)
 
     assert "their own request" in get_field_error(response, "successor")
 
@@ -86,7 +86,7 @@ async def test_successor_becomes_the_fallback_approver(browser, session, organiz
     organization.fallback_approver_id = employee.id
     await session.flush()
 
-    await deactivate(browser, employee, successor=manager.email)
+    await deactivate_user(browser, employee, successor=manager.email)
 
     await session.refresh(organization)
     assert organization.fallback_approver_id == manager.id
@@ -95,7 +95,7 @@ async def test_successor_becomes_the_fallback_approver(browser, session, organiz
 async def test_report_can_be_promoted_to_lead_the_team(browser, session, organization, employee, manager):
     teammate = await create_user(session, organization, manager=manager)
 
-    await deactivate(browser, manager, new_manager=employee.email)
+    await deactivate_user(browser, manager, new_manager=employee.email)
 
     await session.refresh(employee)
     await session.refresh(teammate)
@@ -105,4 +105,4 @@ async def test_report_can_be_promoted_to_lead_the_team(browser, session, organiz
 async def test_last_administrator_cannot_be_deactivated(browser, session, organization, administrator):
     await create_user(session, organization, role=Role.ADMIN, is_active=False)
 
-    assert "last administrator" in get_text(await deactivate(browser, administrator))
+    assert "last administrator" in get_text(await deactivate_user(browser, administrator))

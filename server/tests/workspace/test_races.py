@@ -19,11 +19,6 @@ from tests.workspace.browser import get_text
 pytestmark = pytest.mark.usefixtures("real_commits")
 
 
-@pytest.fixture
-async def successor(session, organization):
-    return await create_user(session, organization, name="Test Successor")
-
-
 async def test_submit_during_a_change_of_manager_goes_to_the_new_manager(
     client, session, administrator, employee, successor
 ):

@@ -7,7 +7,7 @@ from tests.forms.factories import EXPENSE_FIELDS, build_definition, create_publi
 from tests.workspace.browser import get_field_error, get_input_value, get_text, read_csv
 
 
-async def reassign(browser, flow, approver, **values):
+async def reassign_flow(browser, flow, approver, **values):
     path = f"/records/flows/{flow.id}/reassign"
     assigned_at = get_input_value(await browser.get(path), "assigned_at")
     defaults = {"approver": approver.email, "comment": "Away", "assigned_at": assigned_at}
@@ -32,7 +32,7 @@ async def test_reassigned_flow_reaches_the_new_approver(browser, client, session
     flow = await create_pending_flow(session, employee)
     approver = await create_user(session, organization)
 
-    await reassign(browser, flow, approver)
+    await reassign_flow(browser, flow, approver)
 
     assert (await client.get(f"/flows/{flow.id}", headers=get_auth_headers(approver))).json()["canDecide"]
 
@@ -43,7 +43,7 @@ async def test_administrator_cannot_move_their_own_request_to_themselves(
     administrator.manager_id = manager.id
     flow = await create_pending_flow(session, administrator)
 
-    response = await reassign(browser, flow, administrator)
+    response = await reassign_flow(browser, flow, administrator)
 
     assert get_field_error(response, "approver") == "Nobody can approve their own request."
 
@@ -55,7 +55,7 @@ async def test_stale_page_does_not_reassign_a_later_step(browser, session, admin
     first_assigned_at = flow.assigned_at.isoformat()
     await decide_pending_step(session, flow, manager)
 
-    response = await reassign(browser, flow, administrator, assigned_at=first_assigned_at)
+    response = await reassign_flow(browser, flow, administrator, assigned_at=first_assigned_at)
 
     assert "has just moved on to Priya Nair" in get_text(response)
 
