@@ -1,6 +1,7 @@
 """Reads the days of one year from an iCalendar file, as rows of a date and a name."""
 
 from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -27,26 +28,38 @@ def read_calendar_table(content: bytes, year: int, time_zone: ZoneInfo) -> Table
     events = [part for calendar in calendars for part in calendar.walk() if isinstance(part, Event)]
     if not events:
         raise UnreadableFileError(UNREADABLE_MESSAGE)
-    replaced_occurrences = {
-        (event.uid, get_local_date(event.decoded("RECURRENCE-ID"), time_zone))
-        for event in events
-        if "RECURRENCE-ID" in event
-    }
+    replaced_occurrences: set[tuple[str, date]] = set()
+    for event_number, event in enumerate(events, start=1):
+        if "RECURRENCE-ID" in event:
+            with report_unreadable_event(event_number, event):
+                day = get_local_date(event.decoded("RECURRENCE-ID"), time_zone)
+                replaced_occurrences.add((event.uid, day))
+
     rows: list[Row] = []
     for event_number, event in enumerate(events, start=1):
-        name = clean_text(str(event.get("SUMMARY", "")))
-        try:
+        with report_unreadable_event(event_number, event):
             days = sorted(set(list_event_days(event, year, time_zone, replaced_occurrences)))
-        except (ValueError, TypeError, OverflowError) as error:
-            raise UnreadableFileError(
-                f"Event {event_number} (“{name}”) has a date or repeat rule that cannot be read."
-            ) from error
+        name = get_event_name(event)
         rows += [Row(number=event_number, cells={"date": day.isoformat(), "name": name}) for day in days]
         if len(rows) > MAX_ROW_COUNT:
             raise UnreadableFileError(f"The calendar has more than {MAX_ROW_COUNT:,} days in {year}.")
     if not rows:
         raise UnreadableFileError(f"The calendar has no days in {year}. Choose another year or file.")
     return Table(rows=rows)
+
+
+def get_event_name(event: Event) -> str:
+    return clean_text(str(event.get("SUMMARY", "")))
+
+
+@contextmanager
+def report_unreadable_event(event_number: int, event: Event) -> Iterator[None]:
+    try:
+        yield
+    except (ValueError, TypeError, OverflowError) as error:
+        raise UnreadableFileError(
+            f"Event {event_number} (“{get_event_name(event)}”) has a date or repeat rule that cannot be read."
+        ) from error
 
 
 def get_local_time(value: date, time_zone: ZoneInfo) -> datetime:

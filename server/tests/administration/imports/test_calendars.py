@@ -67,6 +67,7 @@ def test_cancelled_occurrence_is_left_out(event):
     [
         "DTSTART;VALUE=DATE:20271345",
         "LOCATION:Paris",
+        "DTSTART;VALUE=DATE:20270501\nRECURRENCE-ID:soon",
         "DTSTART:20270101T000000\nRRULE:FREQ=SECONDLY",
         "DTSTART:20270101T000000\nRRULE:FREQ=DAILY;INTERVAL=0",
         "DTSTART:20270101T000000\nRRULE:nonsense",
