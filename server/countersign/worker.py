@@ -1,6 +1,3 @@
-from pathlib import Path
-from tempfile import TemporaryDirectory
-
 from celery.signals import setup_logging
 
 from countersign.core.settings import Settings
@@ -24,7 +21,7 @@ def run_worker(settings: Settings, *, concurrency: int, has_beat: bool) -> None:
     configure_celery(settings)
     celery_app.conf.imports = TASK_MODULES
     arguments = ["--quiet", "worker", f"--concurrency={concurrency}"]
-    with TemporaryDirectory() as schedule_directory:
-        if has_beat:
-            arguments += ["--beat", f"--schedule={Path(schedule_directory) / 'schedule'}"]
-        celery_app.worker_main([*arguments, "--without-gossip", "--without-mingle", "--without-heartbeat"])
+    if has_beat:
+        # Every task runs at a fixed interval, so the schedule stays in memory and needs no file.
+        arguments += ["--beat", "--scheduler=celery.beat:Scheduler"]
+    celery_app.worker_main([*arguments, "--without-gossip", "--without-mingle", "--without-heartbeat"])
