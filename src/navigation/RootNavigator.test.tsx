@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/testing/interactions';
+import { pressControl, typeSearchText } from '@/testing/interactions';
 import { createDashboard } from '@/testing/listFactories';
 import { renderApp } from '@/testing/renderApp';
 
@@ -9,8 +9,6 @@ import { linking } from './linking';
 
 describe('tab bar', () => {
   const routes = { 'GET /dashboard': createDashboard() };
-
-  beforeEach(() => jest.useFakeTimers());
 
   it('includes the number of waiting requests in the name of the Inbox tab', async () => {
     await renderApp({ routes });
@@ -25,6 +23,22 @@ describe('tab bar', () => {
 
     expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(/^Inbox/);
   });
+});
+
+describe('dashboard tiles', () => {
+  it.each([/^Awaiting/, /^My pending flows/])(
+    'clears the search text of the list behind %s',
+    async (tile) => {
+      await renderApp({ routes: { 'GET /dashboard': createDashboard() } });
+      await pressControl('button', tile);
+      await typeSearchText('taxi');
+      await pressControl('tab', 'Home');
+
+      await pressControl('button', tile);
+
+      expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+    },
+  );
 });
 
 describe('deep links', () => {

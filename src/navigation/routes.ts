@@ -6,8 +6,9 @@ export type MyFlowsStatus = 'draft' | 'pending' | 'completed' | 'rejected';
 
 export type TabParamList = {
   Home: undefined;
-  Inbox: { kind?: 'flow' | 'leave'; formId?: string } | undefined;
-  MyFlows: { status?: MyFlowsStatus; formId?: string; startDate?: string } | undefined;
+  Inbox: { kind?: 'flow' | 'leave'; formId?: string; search?: string } | undefined;
+  MyFlows:
+    { status?: MyFlowsStatus; formId?: string; startDate?: string; search?: string } | undefined;
   Leave: undefined;
   Settings: undefined;
 };

@@ -21,7 +21,8 @@ export function HistoryScreen() {
   const { t } = useTranslation('lists');
   const [formId, setFormId] = useState<string>();
   const [range, setRange] = useState<DateRange | null>(null);
-  const { inputProps, searchText, clearSearch } = useSearch();
+  const [search, setSearch] = useState('');
+  const { inputProps, searchText, clearSearch } = useSearch(search, setSearch);
   const formFilter = useFormFilter(formId, setFormId);
   const query = useFlowList({
     scope: 'history',

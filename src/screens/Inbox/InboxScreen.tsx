@@ -18,8 +18,10 @@ import { useInboxSelection } from './hooks/useInboxSelection';
 /** The filters are route parameters, so that opening the screen from the dashboard resets them. */
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>) {
   const { t } = useTranslation('lists');
-  const { kind, formId } = route.params ?? {};
-  const { inputProps, searchText, clearSearch } = useSearch();
+  const { kind, formId, search = '' } = route.params ?? {};
+  const { inputProps, searchText, clearSearch } = useSearch(search, (text) =>
+    navigation.setParams({ search: text }),
+  );
   const formFilter = useFormFilter(formId, (id) =>
     navigation.setParams({ formId: id, kind: undefined }),
   );

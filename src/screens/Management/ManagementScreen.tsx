@@ -30,7 +30,8 @@ export function ManagementScreen(props: StackScreenProps<'Management'>) {
 function TeamOverview({ navigation }: StackScreenProps<'Management'>) {
   const { t } = useTranslation(['lists', 'common']);
   const [tab, setTab] = useState<ManagementTab>('pending');
-  const { inputProps, searchText, clearSearch } = useSearch();
+  const [search, setSearch] = useState('');
+  const { inputProps, searchText, clearSearch } = useSearch(search, setSearch);
   const kindFilter = useKindFilter();
   const { query, requests } = useTeamRequests({ tab, kind: kindFilter.kind, searchText });
 

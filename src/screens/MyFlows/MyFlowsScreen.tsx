@@ -23,9 +23,11 @@ const TABS = ['draft', 'pending', 'completed', 'rejected'] as const;
 export function MyFlowsScreen({ navigation, route }: TabScreenProps<'MyFlows'>) {
   const { t } = useTranslation(['lists', 'common']);
   const { formatShortDate } = useFormatters();
-  const { formId, startDate } = route.params ?? {};
+  const { formId, startDate, search = '' } = route.params ?? {};
   const tab = TABS.find((status) => status === route.params?.status) ?? 'pending';
-  const { inputProps, searchText, clearSearch } = useSearch();
+  const { inputProps, searchText, clearSearch } = useSearch(search, (text) =>
+    navigation.setParams({ search: text }),
+  );
   const formFilter = useFormFilter(formId, (id) => navigation.setParams({ formId: id }));
   const { query, items } = useMyFlows(tab, { formId, startDate, searchText });
 

@@ -1,10 +1,7 @@
-import { useState } from 'react';
-
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
-/** Holds the text of a search input, and the debounced `searchText` to send to the server. */
-export function useSearch() {
-  const [value, onChangeText] = useState('');
+/** Returns the props of a search input, and the debounced `searchText` to send to the server. */
+export function useSearch(value: string, onChangeText: (text: string) => void) {
   const debouncedText = useDebouncedValue(value.trim());
   return {
     inputProps: { value, onChangeText },
