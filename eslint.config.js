@@ -37,6 +37,10 @@ const restrictedSyntax = [
     message: 'NativeWind ignores className on a third-party component. Use style.',
   },
   {
+    selector: "JSXAttribute[name.name='adjustsFontSizeToFit']",
+    message: 'With a fixed line height, iOS can shrink the text to 4 pt. Let it wrap or truncate.',
+  },
+  {
     selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
     message: 'Pass a stand-in from dev/ instead of branching on the browser.',
   },
@@ -45,6 +49,11 @@ const restrictedSyntax = [
     message: "Use the app's own sheet.",
   },
 ];
+
+const restrictedImports = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Metro bundles every module that this index exports. Import a subpath.',
+}));
 
 module.exports = defineConfig([
   globalIgnores([
@@ -71,6 +80,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-syntax': ['error', ...restrictedSyntax],
+      'no-restricted-imports': ['error', ...restrictedImports],
     },
   },
   {

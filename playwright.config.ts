@@ -30,7 +30,8 @@ export default defineConfig({
     launchOptions: { executablePath: getChromiumPath(), args: ['--disable-gpu', '--disable-quic'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/screenshots/**', '**/benchmarks/**'] },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

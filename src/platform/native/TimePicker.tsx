@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
@@ -7,10 +8,10 @@ import type { TimePickerProps } from '../views';
 
 const TIME_FORMAT = 'HH:mm';
 // A fixed day without a clock change: on such a day, 02:30 may not exist.
-const REFERENCE_DATE = new Date(2001, 0, 15);
+const REFERENCE_DATE = '2001-01-15';
 
 function parseTime(time: string): Date {
-  return parse(time, TIME_FORMAT, REFERENCE_DATE);
+  return parseISO(`${REFERENCE_DATE}T${time}`);
 }
 
 function TimeWheel({ value, accessibilityLabel, onChange }: TimePickerProps) {

@@ -1,13 +1,11 @@
-import {
-  addWeeks,
-  eachDayOfInterval,
-  endOfISOWeek,
-  endOfMonth,
-  getISODay,
-  parseISO,
-  startOfISOWeek,
-  startOfMonth,
-} from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { CalendarMark } from '@/components/composites/CalendarDay';
 import { toIsoDate } from '@/formatting/dates';
