@@ -18,3 +18,9 @@ jest.mock(
 
 // jest-expo's mock of randomUUID returns undefined.
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// As in the app, the font is loaded before the first render. Otherwise each icon sets state later.
+beforeAll(() => require('@expo/vector-icons/Ionicons').default.loadFont());
+
+// On real timers, an animation frame of a toast or a sheet would update state outside act().
+beforeEach(() => jest.useFakeTimers());

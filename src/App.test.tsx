@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProfile } from '@/testing/factories';
 import { createErrorResponse, neverRespond } from '@/testing/fakeApi';
 import { getLatestSocket } from '@/testing/fakeWebSocket';
+import { createPendingFlow } from '@/testing/flowDetailFactories';
 import { pressControl } from '@/testing/interactions';
 import { createDashboard } from '@/testing/listFactories';
 import { createSignedInAdapters, renderApp, setAppState } from '@/testing/renderApp';
@@ -75,6 +76,21 @@ it('replaces a first request that an event has outdated', async () => {
   getLatestSocket().receive({ type: 'flow.changed', id: 'flow-1' });
 
   expect(await screen.findByText(DASHBOARD_TEXT)).toBeOnTheScreen();
+});
+
+it('shows a visited screen from cache while its one request is pending', async () => {
+  const { api } = await launchApp({ 'GET /flows/*': createPendingFlow() });
+  await pressControl('button', /^Expense claim,/);
+  await screen.findByRole('heading', { name: 'Approvals' });
+  await pressControl('button', 'Back');
+  jest.setSystemTime(Date.now() + 60_000);
+  api.setRoute('GET /flows/*', neverRespond);
+  const requestCount = api.requests.length;
+
+  await pressControl('button', /^Expense claim,/);
+
+  expect(screen.getByRole('heading', { name: 'Approvals' })).toBeOnTheScreen();
+  expect(api.requests.slice(requestCount)).toMatchObject([{ route: 'GET /flows/flow-1' }]);
 });
 
 it('stores the renewed token', async () => {

@@ -24,7 +24,6 @@ function failRefetch(queryClient, queryKey, error) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await AsyncStorage.clear();
 });
 

@@ -40,8 +40,7 @@ describe('numbers', () => {
 });
 
 describe('dates', () => {
-  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 9, 15, 0) }));
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => jest.setSystemTime(new Date(2027, 2, 9, 15, 0)));
 
   it.each([
     ['2027-03-24', '2027-03-24', '24 Mar'],

@@ -18,7 +18,6 @@ const ACTIVE_QUERIES = {
 
 /** Returns the name of each query that `events` refetch, once per request. */
 async function getRefetchedQueries(...events) {
-  jest.useFakeTimers();
   const queryClient = new QueryClient();
   const refetchedNames = [];
   for (const [name, queryKey] of Object.entries(ACTIVE_QUERIES)) {

@@ -23,7 +23,6 @@ function connectSocket(readyMessage) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   installFakeWebSocket();
 });
 

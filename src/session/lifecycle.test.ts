@@ -30,7 +30,7 @@ async function endStoredSession(reason) {
   queryClient.setQueryData(['inbox'], ['flow-1']);
 
   endSession(reason);
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
   return environment;
 }
 

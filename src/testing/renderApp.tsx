@@ -35,8 +35,6 @@ interface AppOptions {
 
 /** Launches the whole app on fake timers. A request without a route stays pending. */
 export async function renderApp({ adapters, routes }: AppOptions = {}) {
-  // The cache's timers last for days, and would keep the test process alive.
-  jest.useFakeTimers();
   installFakeWebSocket();
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);

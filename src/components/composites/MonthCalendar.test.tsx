@@ -1,9 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { MonthCalendar } from './MonthCalendar';
-
-beforeAll(() => Ionicons.loadFont());
 
 function renderCalendar(props = {}) {
   const onChange = jest.fn();

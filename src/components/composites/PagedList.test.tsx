@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FlatList, Text } from 'react-native';
 
@@ -6,8 +5,6 @@ import '@/locales/i18n';
 
 import { OfflineContext } from './OfflineContext';
 import { PagedList } from './PagedList';
-
-beforeAll(() => Ionicons.loadFont());
 
 function renderList(queryState: object, { isOffline = false } = {}) {
   const query = { refetch: jest.fn(), fetchNextPage: jest.fn(), ...queryState };

@@ -1,14 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import '@/locales/i18n';
 
 import { MenuSheet } from './MenuSheet';
 import { Sheet } from './Sheet';
-
-beforeAll(() => Ionicons.loadFont());
 
 function TwoSheets({ openTitle }: { openTitle: string }) {
   return ['First', 'Second'].map((title) => (
@@ -49,6 +47,25 @@ it('stays open on Android back while it is not dismissible', async () => {
   pressAndroidBack();
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('closes on the escape gesture of VoiceOver', async () => {
+  const onClose = jest.fn();
+  render(<Sheet title="Filters" isOpen onClose={onClose} />);
+
+  fireEvent(await screen.findByRole('heading', { name: 'Filters' }), 'accessibilityEscape');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('keeps its content above the keyboard', async () => {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementationOnce((select) => select({ isVisible: true, height: 300 }));
+
+  render(<Sheet title="Filters" isOpen onClose={() => {}} />);
+
+  expect(await screen.findByTestId('sheet-bottom-inset')).toHaveStyle({ height: 300 });
 });
 
 it('runs a menu item after the menu has left the screen', async () => {

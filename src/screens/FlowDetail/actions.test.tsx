@@ -161,6 +161,7 @@ describe('copy', () => {
     });
     await pressButton('Edit and resubmit');
     await screen.findByText(/took too long/);
+    await screen.findByRole('button', { name: 'Edit and resubmit', busy: false });
 
     await pressButton('Edit and resubmit');
 

@@ -7,9 +7,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { HistoryScreen } from './HistoryScreen';
 
-// The list, the search delay and the sheets run on timers.
-beforeEach(() => jest.useFakeTimers());
-
 async function renderHistory({ flows = [], user = {} } = {}) {
   const forms = [createFormSummary({ id: 'form-retired', name: 'Petty cash', isActive: false })];
   const { api } = await renderScreen(HistoryScreen, {

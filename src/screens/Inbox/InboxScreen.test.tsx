@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { FORMATTERS } from '@/formatting/formatters';
 import { createErrorResponse, createPage, TIMEOUT_FAILURE } from '@/testing/fakeApi';
@@ -13,9 +14,6 @@ import {
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { InboxScreen } from './InboxScreen';
-
-// The list, the search delay and the sheets run on timers.
-beforeEach(() => jest.useFakeTimers());
 
 const FLOW_APPROVAL = 'POST /flows/flow-1/steps/step-2/act';
 const LEAVE_APPROVAL = 'POST /leave/requests/leave-1/act';
@@ -113,6 +111,17 @@ describe('bulk approval', () => {
 
   function listWrittenRoutes(api) {
     return api.requests.map(({ route }) => route).filter((route) => route.startsWith('POST'));
+  }
+
+  if (Platform.OS === 'android') {
+    it('ends selection mode on Back', async () => {
+      await renderInbox();
+      await selectAllItems();
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByRole('button', { name: 'Select several' })).toBeOnTheScreen();
+    });
   }
 
   it('approves only the selected items', async () => {

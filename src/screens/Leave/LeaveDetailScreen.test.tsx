@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
@@ -45,7 +45,7 @@ function renderDetail(overrides = {}, { routes = {}, fromInbox = false } = {}) {
 async function approveInSheet() {
   await pressControl('button', 'Approve');
   await screen.findByLabelText(/^Comment/);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Approve' }).at(-1)!);
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Approve' }).at(-1)));
 }
 
 it('shows the dates, the reason and the balance if approved', async () => {

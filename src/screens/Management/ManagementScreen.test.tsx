@@ -7,9 +7,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { ManagementScreen } from './ManagementScreen';
 
-// The list, the search delay and the sheets run on timers.
-beforeEach(() => jest.useFakeTimers());
-
 function renderManagement({ isManager = true, routes = {} } = {}) {
   return renderScreen(ManagementScreen, {
     user: { isManager },

@@ -8,9 +8,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { MyFlowsScreen } from './MyFlowsScreen';
 
-// The list, the search delay and the sheets run on timers.
-beforeEach(() => jest.useFakeTimers());
-
 function renderMyFlows({ flows = [], ...options } = {}) {
   const routes = {
     'GET /flows': createPage(flows),

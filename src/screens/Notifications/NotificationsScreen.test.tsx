@@ -8,8 +8,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { NotificationsScreen } from './NotificationsScreen';
 
-jest.useFakeTimers();
-
 function renderNotifications(...notifications) {
   const count = notifications.filter(({ isRead }) => !isRead).length;
   return renderScreen(NotificationsScreen, {

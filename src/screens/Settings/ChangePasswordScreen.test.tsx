@@ -6,8 +6,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 
-jest.useFakeTimers();
-
 async function fillPasswords({ newPassword = 'correct horse 2', response = null, isOnline } = {}) {
   const routes = { 'POST /auth/password': response };
   const result = await renderScreen(ChangePasswordScreen, { routes, isOnline });

@@ -11,8 +11,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { SettingsScreen } from './SettingsScreen';
 
-jest.useFakeTimers();
-
 const getSwitch = (name) => screen.getByRole('switch', { name });
 const updateProfile = ({ body }) => createProfile(body);
 

@@ -8,8 +8,6 @@ import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { TrustedDevicesScreen } from './TrustedDevicesScreen';
 
-jest.useFakeTimers();
-
 const DEVICE = { platform: 'ios', isTrusted: true, lastSeenAt: '2020-03-05T12:00:00Z' };
 const CURRENT_DEVICE = { ...DEVICE, id: 'device-1', label: 'iPhone 17', isCurrent: true };
 const OTHER_DEVICE = { ...DEVICE, id: 'device-2', label: 'iPad Air', isCurrent: false };

@@ -11,7 +11,6 @@ import { renderScreen } from '@/testing/renderScreen';
 import { CodeScreen } from './CodeScreen';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-jest.useFakeTimers();
 
 const EMAIL = 'maya@alder.example';
 

@@ -6,9 +6,6 @@ import { renderScreen } from '@/testing/renderScreen';
 
 import { StartFlowScreen } from './StartFlowScreen';
 
-// The list, the search delay and the sheets run on timers.
-beforeEach(() => jest.useFakeTimers());
-
 const FORMS = [
   createFormSummary(),
   createFormSummary({ id: 'form-travel', name: 'Đơn công tác', category: 'Travel' }),

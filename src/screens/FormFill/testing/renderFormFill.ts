@@ -60,9 +60,6 @@ function createRoutes(form) {
   };
 }
 
-// With real timers, toast and sheet animations would update state outside act().
-jest.useFakeTimers();
-
 beforeEach(unloadDrafts);
 
 /** Opens a blank form of `fields`, or `draft` from the device, or `flowId` from the server. */

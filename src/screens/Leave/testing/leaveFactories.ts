@@ -5,8 +5,7 @@ export const LENA = { id: 'user-lena', name: 'Lena Weber' };
 
 /** Sets the clock to Tuesday 10 March 2020 for each test of the file. */
 export function freezeDate() {
-  beforeEach(() => jest.useFakeTimers({ now: new Date('2020-03-10T12:00:00Z') }));
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => jest.setSystemTime(new Date('2020-03-10T12:00:00Z')));
 }
 
 export function createBalance(overrides = {}) {
