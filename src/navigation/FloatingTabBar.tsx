@@ -107,15 +107,16 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
       onPress={onPress}
       className={`flex-1 items-center gap-0.5 rounded-full py-1.5 ${isSelected ? 'bg-accent-tint' : ''}`}
     >
-      <View>
+      {/* Yoga limits the badge to this view's width, and would wrap "99+" at the icon's. */}
+      <View className="w-12 items-center">
         <Icon
           name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
           size={22}
           color={color}
         />
-        <CountBadge count={badgeCount} className="-top-1 left-3.5" />
+        <CountBadge count={badgeCount} className="-top-1 left-[27px]" />
       </View>
-      <Typography variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Typography variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
         {label}
       </Typography>
     </Touchable>

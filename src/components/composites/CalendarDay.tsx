@@ -68,6 +68,8 @@ export function CalendarDay({
         <View className="absolute right-0 h-10 w-1/2 bg-accent-tint" />
       )}
       <View
+        // Android omits the corner radius of a flattened view that later gets a background.
+        collapsable={false}
         className={`h-10 w-10 items-center justify-center rounded-full ${isEndpoint ? 'bg-primary' : plainCircleClass}`}
       >
         <Typography

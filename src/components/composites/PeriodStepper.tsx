@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../primitives/IconButton';
 import { Typography } from '../primitives/Typography';
+import { useAnnouncement } from '../primitives/useAnnouncement';
 
 interface PeriodStepperProps {
   title: string;
@@ -21,6 +23,11 @@ export function PeriodStepper({
   isPreviousDisabled,
   isNextDisabled,
 }: PeriodStepperProps) {
+  const [initialTitle] = useState(title);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (title !== initialTitle && !hasChanged) setHasChanged(true);
+  useAnnouncement(hasChanged ? title : undefined);
+
   return (
     <View className="flex-row items-center">
       <IconButton
@@ -29,12 +36,7 @@ export function PeriodStepper({
         isDisabled={isPreviousDisabled}
         onPress={() => onStep(-1)}
       />
-      <Typography
-        role="heading"
-        aria-live="polite"
-        variant="subtitle"
-        className="flex-1 text-center"
-      >
+      <Typography role="heading" variant="subtitle" className="flex-1 text-center">
         {title}
       </Typography>
       <IconButton

@@ -1,7 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemeColors } from '@/theme/colors';
 import tokens from '@/theme/tokens.json';
@@ -54,6 +56,8 @@ function PresentedSheet({ onHidden, ...props }: SheetProps & { onHidden: () => v
     latestProps.current = props;
   });
 
+  useEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
     if (props.isOpen) sheetRef.current?.show();
     else sheetRef.current?.hide();
@@ -63,6 +67,9 @@ function PresentedSheet({ onHidden, ...props }: SheetProps & { onHidden: () => v
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      // On Android, its handler observes the activity's window and not the modal's.
+      keyboardHandlerEnabled={false}
+      useBottomSafeAreaPadding={false}
       onRequestClose={() => latestProps.current.isDismissible ?? true}
       onBeforeClose={() => latestProps.current.isOpen && latestProps.current.onClose()}
       onClose={onHidden}
@@ -77,7 +84,17 @@ function PresentedSheet({ onHidden, ...props }: SheetProps & { onHidden: () => v
       }}
     >
       <SheetContent {...props} />
+      <BottomInset />
     </ActionSheet>
+  );
+}
+
+/** Keeps the content above the keyboard, or above the home indicator while there is none. */
+function BottomInset() {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View testID="sheet-bottom-inset" style={{ height: Math.max(keyboardHeight, insets.bottom) }} />
   );
 }
 
@@ -93,7 +110,11 @@ function SheetContent({
   const { t } = useTranslation();
   const body = children && <View className="shrink gap-3 px-gutter">{children}</View>;
   return (
-    <View className="shrink gap-4 pb-4 pt-2">
+    <View
+      collapsable={false}
+      onAccessibilityEscape={() => isDismissible && onClose()}
+      className="shrink gap-4 pb-4 pt-2"
+    >
       <View className="flex-row items-start gap-2 pl-gutter pr-2">
         <View className="flex-1 gap-0.5 pt-2">
           <Typography role="heading" variant="title">

@@ -13,6 +13,8 @@ import { escapeHtml } from '@/formatting/html';
 import type { AlertPermission, LocalAlerts } from '../localAlerts';
 
 const CHANNEL_ID = 'requests';
+// Expo generates it from `monochromeImage`. The status bar draws an opaque icon as a solid shape.
+const SMALL_ICON = 'ic_launcher_monochrome';
 
 const PERMISSIONS: Record<AuthorizationStatus, AlertPermission> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -83,7 +85,7 @@ export function createLocalAlerts(): LocalAlerts {
         title: escapeForAndroid(title),
         body: escapeForAndroid(body),
         data: { url },
-        android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+        android: { channelId: CHANNEL_ID, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
       });
     },
 

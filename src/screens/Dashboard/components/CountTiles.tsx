@@ -65,7 +65,7 @@ function CountTile({ label, count, hint, onPress }: CountTileProps) {
       >
         {label}
       </Typography>
-      <Typography variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <Typography variant="heading" numberOfLines={1}>
         {figure}
       </Typography>
     </Card>

@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import type { InboxItem } from '@/services/inbox';
 
@@ -22,6 +23,16 @@ export function useInboxSelection() {
   }, []);
 
   useFocusEffect(useCallback(() => stopSelecting, [stopSelecting]));
+
+  // Android's Back ends selection mode instead of leaving the tab.
+  useEffect(() => {
+    if (!isSelecting || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      stopSelecting();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isSelecting, stopSelecting]);
 
   // The approval footer takes the place of the tab bar.
   useLayoutEffect(() => {

@@ -27,6 +27,7 @@ interface AbsenceGridProps {
 /** One row per person and one column per date. */
 export function AbsenceGrid({ calendar, range, people, highlightedUserId }: AbsenceGridProps) {
   const { t } = useTranslation('leave', { keyPrefix: 'calendar' });
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = isExpanded ? people : people.slice(0, COLLAPSED_ROW_COUNT);
 
@@ -34,7 +35,7 @@ export function AbsenceGrid({ calendar, range, people, highlightedUserId }: Abse
     const emptyClass = isDayOff(calendar, date) ? 'bg-divider' : 'bg-input';
     return (
       <View key={date} aria-hidden className={COLUMN_CLASS}>
-        <DateHeader date={date} />
+        <DateHeader date={date} isToday={date === today} />
         {rows.map(({ user, absences }) => (
           <View key={user.id} className={`justify-center ${ROW_CLASS}`}>
             <View className={`h-6 overflow-hidden rounded-lg ${emptyClass}`}>
@@ -79,9 +80,8 @@ function isPending(absence: Absence): boolean {
   return absence.request?.status === 'pending';
 }
 
-function DateHeader({ date }: { date: string }) {
+function DateHeader({ date, isToday }: { date: string; isToday: boolean }) {
   const { formatDate } = useFormatters();
-  const isToday = date === useToday();
   return (
     <View className={`items-center justify-center ${HEADER_CLASS}`}>
       <Typography
