@@ -35,7 +35,7 @@ it.each([
 
   await decide(label, comment);
 
-  await screen.findByText(/^Request (approved|declined)$/);
+  await screen.findByText(/^You (approved|declined) Daniel Reyes’s request$/);
   expect(api.getRequests(ACT_ROUTE)).toMatchObject([{ body: expectedBody }]);
 });
 
