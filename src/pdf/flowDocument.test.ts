@@ -3,8 +3,8 @@ import {
   createCompletedFlow,
   createSingleField,
   createStep,
-  LENA,
 } from '@/testing/flowDetailFactories';
+import { LENA } from '@/testing/people';
 
 import { buildFlowHtml } from './flowDocument';
 

@@ -1,9 +1,6 @@
 import type { AttachmentSummary, FlowDetail, TimelineStep } from '@/services/generated';
 
-export const DANIEL = { id: 'user-daniel', name: 'Daniel Reyes' };
-export const LENA = { id: 'user-lena', name: 'Lena Weber' };
-/** The signed-in user of `renderScreen`. */
-export const MAYA = { id: 'user-maya', name: 'Maya Okafor' };
+import { DANIEL, MAYA } from './people';
 
 export function createStep(overrides: Partial<TimelineStep> = {}): TimelineStep {
   return {

@@ -1,8 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-export const MAYA = { id: 'user-maya', name: 'Maya Okafor' };
-export const DANIEL = { id: 'user-daniel', name: 'Daniel Reyes' };
-export const PRIYA = { id: 'user-priya', name: 'Priya Nair' };
+import { DANIEL, MAYA, PRIYA } from './people';
 
 const TIMESTAMP = '2020-03-05T12:00:00Z';
 

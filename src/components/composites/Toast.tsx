@@ -17,6 +17,7 @@ type ToastKind = keyof typeof TOAST_ICONS;
 
 // A toast covers the header's title, between Back and the header's action, and not the content.
 const TOP_OFFSET = 6;
+const SLIDE_ANIMATION = { type: 'timing', duration: 200 } as const;
 
 export function showToast(message: string, kind: ToastKind = 'success'): void {
   Toast.show({ type: 'message', text1: message, props: { kind } });
@@ -41,5 +42,11 @@ function renderToast({ text1, isVisible, props }: ToastConfigParams<{ kind: Toas
 /** Displays the messages of `showToast`. Mount it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={{ message: renderToast }} topOffset={insets.top + TOP_OFFSET} />;
+  return (
+    <Toast
+      animationConfig={SLIDE_ANIMATION}
+      config={{ message: renderToast }}
+      topOffset={insets.top + TOP_OFFSET}
+    />
+  );
 }

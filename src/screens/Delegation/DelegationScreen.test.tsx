@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { freezeDate, LENA, SOFIA } from '@/screens/Leave/testing/leaveFactories';
+import { freezeDate } from '@/screens/Leave/testing/leaveFactories';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
+import { LENA, SOFIA } from '@/testing/people';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { DelegationScreen } from './DelegationScreen';

@@ -7,10 +7,8 @@ import {
   createPendingFlow,
   createSingleField,
   createStep,
-  DANIEL,
-  LENA,
-  MAYA,
 } from '@/testing/flowDetailFactories';
+import { DANIEL, LENA, MAYA } from '@/testing/people';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { FlowDetailScreen } from './FlowDetailScreen';

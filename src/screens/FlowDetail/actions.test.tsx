@@ -6,10 +6,8 @@ import {
   createAttachment,
   createCompletedFlow,
   createPendingFlow,
-  DANIEL,
-  LENA,
-  MAYA,
 } from '@/testing/flowDetailFactories';
+import { DANIEL, LENA, MAYA } from '@/testing/people';
 import { setOnline } from '@/testing/renderScreen';
 
 import { pressButton, renderFlowDetail } from './testing/renderFlowDetail';

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage } from '@/testing/fakeApi';
 import { pressControl, typeSearchText } from '@/testing/interactions';
-import { createFlowSummary, createFormSummary, DANIEL } from '@/testing/listFactories';
+import { createFlowSummary, createFormSummary } from '@/testing/listFactories';
+import { DANIEL } from '@/testing/people';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { HistoryScreen } from './HistoryScreen';

@@ -9,8 +9,8 @@ import {
   createFlowInboxItem,
   createFlowSummary,
   createLeaveInboxItem,
-  PRIYA,
 } from '@/testing/listFactories';
+import { PRIYA } from '@/testing/people';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { InboxScreen } from './InboxScreen';

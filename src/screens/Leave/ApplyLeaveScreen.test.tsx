@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useLeaveDraftStore } from '@/stores/leaveDraft';
 import { createErrorResponse, TIMEOUT_FAILURE } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
+import { LENA } from '@/testing/people';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { ApplyLeaveScreen } from './ApplyLeaveScreen';
@@ -14,7 +15,6 @@ import {
   createOverview,
   createPreview,
   freezeDate,
-  LENA,
 } from './testing/leaveFactories';
 
 const SUBMIT_ROUTE = 'POST /leave/requests';

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
 import { createFlowInboxItem } from '@/testing/listFactories';
+import { LENA, SOFIA } from '@/testing/people';
 import { renderScreen, setOnline } from '@/testing/renderScreen';
 
 import { LeaveDetailScreen } from './LeaveDetailScreen';
@@ -11,8 +12,6 @@ import {
   createCalendar,
   createLeaveDetail,
   freezeDate,
-  LENA,
-  SOFIA,
 } from './testing/leaveFactories';
 
 const PATH = '/leave/requests/leave-1';

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '@/testing/interactions';
+import { LENA } from '@/testing/people';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { TeamCalendarScreen } from './TeamCalendarScreen';
-import { createAbsence, createCalendar, freezeDate, LENA } from './testing/leaveFactories';
+import { createAbsence, createCalendar, freezeDate } from './testing/leaveFactories';
 
 freezeDate();
 

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
-import { createFlowSummary, createLeaveSummary, DANIEL } from '@/testing/listFactories';
+import { createFlowSummary, createLeaveSummary } from '@/testing/listFactories';
+import { DANIEL } from '@/testing/people';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { ManagementScreen } from './ManagementScreen';

@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { loadDrafts, saveDraft, useDraftsStore } from '@/stores/drafts';
 import { createPage } from '@/testing/fakeApi';
 import { pressControl, typeSearchText } from '@/testing/interactions';
-import { createFlowSummary, createFormSummary, MAYA } from '@/testing/listFactories';
+import { createFlowSummary, createFormSummary } from '@/testing/listFactories';
+import { MAYA } from '@/testing/people';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { MyFlowsScreen } from './MyFlowsScreen';

@@ -1,7 +1,5 @@
 import { createLeaveSummary } from '@/testing/listFactories';
-
-export const SOFIA = { id: 'user-sofia', name: 'Sofia Lind' };
-export const LENA = { id: 'user-lena', name: 'Lena Weber' };
+import { SOFIA } from '@/testing/people';
 
 /** Sets the clock to Tuesday 10 March 2020 for each test of the file. */
 export function freezeDate() {
