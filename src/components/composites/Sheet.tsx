@@ -24,8 +24,6 @@ export interface SheetProps {
   description?: string;
   /** False while a request is in progress. */
   isDismissible?: boolean;
-  /** False when `children` bring their own list. */
-  isScrollable?: boolean;
   /** Pinned below the content. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -103,12 +101,10 @@ function SheetContent({
   description,
   onClose,
   isDismissible = true,
-  isScrollable = true,
   footer,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
-  const body = children && <View className="shrink gap-3 px-gutter">{children}</View>;
   return (
     <View
       collapsable={false}
@@ -128,11 +124,11 @@ function SheetContent({
         </View>
         <IconButton icon="close" label={t('close')} isDisabled={!isDismissible} onPress={onClose} />
       </View>
-      {body && isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView>
-      ) : (
-        body
-      )}
+      {children ? (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-gutter">{children}</View>
+        </ScrollView>
+      ) : null}
       {footer ? <View className="gap-2.5 px-gutter">{footer}</View> : null}
     </View>
   );

@@ -9,15 +9,12 @@ export interface InputProps extends BareInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   isInvalid?: boolean;
-  /** Applies to the frame. `className` applies to the text. */
-  frameClassName?: string;
 }
 
 export function Input({
   icon,
   trailing,
   isInvalid,
-  frameClassName,
   className = '',
   onFocus,
   onBlur,
@@ -25,7 +22,7 @@ export function Input({
 }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <InputFrame isInvalid={isInvalid} isFocused={isFocused} className={frameClassName}>
+    <InputFrame isInvalid={isInvalid} isFocused={isFocused}>
       {icon && (
         <View className="-mr-1 pl-3.5">
           <Icon name={icon} />
