@@ -78,6 +78,16 @@ test('a blocked Submit scrolls to the first error', async ({ page }) => {
   await expect(page.getByText('Fill this in to continue.')).toBeInViewport();
 });
 
+test('Back after Submit leads to the Dashboard, not to the list of forms', async ({ page }) => {
+  await openForm(page, 'Expense claim');
+  await fillExpenseClaim(page, PURPOSE);
+  await submitForm(page);
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'In progress' })).toBeVisible();
+});
+
 test('a failed upload blocks Submit until it is retried', async ({ page, context }) => {
   const receipt = await createPdfFile(context, 'Taxi.pdf');
   await openForm(page, 'Expense claim');

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { set, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,6 +51,19 @@ async function syncAndSubmit(draftId: string, writer: DraftWriter): Promise<Subm
   }
 }
 
+/** Replaces the form and the list of forms, so that Back leads to where the user started. */
+function createOpenFlowAction(state: NavigationState, flowId: string) {
+  const earlierRoutes = state.routes.slice(0, -1).filter(({ name }) => name !== 'StartFlow');
+  return CommonActions.reset({
+    ...state,
+    routes: [
+      ...earlierRoutes,
+      { key: `FlowDetail-${flowId}`, name: 'FlowDetail', params: { flowId } },
+    ],
+    index: earlierRoutes.length,
+  });
+}
+
 /** Validates the form, submits it, and opens the new flow. */
 export function useSubmitDraft(options: SubmitDraftOptions): Submission {
   const { draftId, form, formMethods, writer, scrollToFirstError } = options;
@@ -66,7 +79,7 @@ export function useSubmitDraft(options: SubmitDraftOptions): Submission {
     storeFlow(flow);
     showToast(t(wasAlreadySubmitted ? 'alreadySubmitted' : 'submitted'));
     if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('FlowDetail', { flowId: flow.id }));
+      navigation.dispatch((state) => createOpenFlowAction(state, flow.id));
     }
   }
 
