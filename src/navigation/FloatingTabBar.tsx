@@ -14,6 +14,7 @@ import { Touchable } from '@/components/primitives/Touchable';
 import { Typography } from '@/components/primitives/Typography';
 import { useThemeColors } from '@/theme/colors';
 import tokens from '@/theme/tokens.json';
+import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
 import type { TabParamList } from './routes';
 
@@ -30,6 +31,7 @@ const TAB_ICONS = {
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isDark = useColorScheme() === 'dark';
+  const isCompact = useIsCompactLayout();
 
   const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
 
@@ -49,7 +51,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
     >
       <BackgroundFade />
       <View
-        className="mx-[5%] overflow-hidden rounded-full border border-divider"
+        className={`overflow-hidden rounded-full border border-divider ${isCompact ? 'mx-1' : 'mx-gutter'}`}
         style={{ boxShadow: tokens.shadows.floating }}
       >
         <BlurView tint={isDark ? 'dark' : 'light'} intensity={80} style={StyleSheet.absoluteFill} />
