@@ -4,7 +4,13 @@ import { Card } from '../primitives/Card';
 import { Divider } from '../primitives/Divider';
 import { Skeleton, SkeletonGroup } from '../primitives/Skeleton';
 
-export function CardSkeletons({ count = 4 }: { count?: number }) {
+interface CardSkeletonsProps {
+  count?: number;
+  /** False for a list of one-line cards. */
+  hasFooter?: boolean;
+}
+
+export function CardSkeletons({ count = 4, hasFooter = true }: CardSkeletonsProps) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
@@ -17,11 +23,15 @@ export function CardSkeletons({ count = 4 }: { count?: number }) {
             </View>
             <Skeleton className="h-5 w-14 rounded-full" />
           </View>
-          <Divider />
-          <View className="flex-row items-center gap-2">
-            <Skeleton className="h-6 w-6 rounded-full" />
-            <Skeleton className="h-3 w-1/3 rounded-full" />
-          </View>
+          {hasFooter && (
+            <>
+              <Divider />
+              <View className="flex-row items-center gap-2">
+                <Skeleton className="h-6 w-6 rounded-full" />
+                <Skeleton className="h-3 w-1/3 rounded-full" />
+              </View>
+            </>
+          )}
         </Card>
       ))}
     </SkeletonGroup>

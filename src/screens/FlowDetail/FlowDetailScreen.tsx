@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestSkeleton } from '@/screens/shared/RequestSkeleton';
 import { DetailLayout } from '@/components/layouts/DetailLayout';
 import { useFlow } from '@/hooks/flows';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -9,7 +10,6 @@ import { isNotFoundError } from '@/services/ApiError';
 
 import { FlowMenu } from './components/FlowMenu';
 import { FlowNotices } from './components/FlowNotices';
-import { FlowSkeleton } from './components/FlowSkeleton';
 import { hasMainAction, MainAction } from './components/MainAction';
 import { OverviewCard } from './components/OverviewCard';
 import { TimelineCard } from './components/TimelineCard';
@@ -35,9 +35,9 @@ export function FlowDetailScreen({ route, navigation }: StackScreenProps<'FlowDe
         title={t('title')}
         query={query}
         isUnavailable={isUnavailable}
-        skeleton={<FlowSkeleton />}
+        skeleton={<RequestSkeleton />}
       >
-        <FlowSkeleton />
+        <RequestSkeleton />
       </DetailLayout>
     );
   }

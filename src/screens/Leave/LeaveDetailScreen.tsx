@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { RequestSkeleton } from '@/screens/shared/RequestSkeleton';
 import { DetailLayout } from '@/components/layouts/DetailLayout';
-import { Skeleton, SkeletonGroup } from '@/components/primitives/Skeleton';
 import { useLeaveCache, useLeaveRequest, useLeaveRequestCalendar } from '@/hooks/leave';
 import type { StackScreenProps } from '@/navigation/routes';
 import { DecisionFooter } from '@/screens/shared/DecisionFooter';
@@ -15,14 +15,6 @@ import { RequestBalanceCard } from './components/RequestBalanceCard';
 import { getRequesterAction, RequesterFooter } from './components/RequesterFooter';
 import { RequestNotice } from './components/RequestNotice';
 import { RequestOverviewCard } from './components/RequestOverviewCard';
-
-const DETAIL_SKELETON = (
-  <SkeletonGroup>
-    <Skeleton className="h-52 rounded-card" />
-    <Skeleton className="h-40 rounded-card" />
-    <Skeleton className="h-20 rounded-card" />
-  </SkeletonGroup>
-);
 
 export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>) {
   const { requestId, fromInbox } = route.params;
@@ -40,7 +32,7 @@ export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>) {
         title={t('title')}
         query={query}
         isUnavailable={isUnavailable}
-        skeleton={DETAIL_SKELETON}
+        skeleton={<RequestSkeleton />}
       />
     );
   }

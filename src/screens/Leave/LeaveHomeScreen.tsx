@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardSkeletons } from '@/components/composites/CardSkeletons';
 import { Banner } from '@/components/composites/Banner';
 import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
@@ -62,6 +63,7 @@ export function LeaveHomeScreen() {
         items={history.data ?? []}
         header={header}
         renderItem={({ item }) => <HistoryRow request={item} />}
+        skeleton={<CardSkeletons hasFooter={false} />}
         empty={
           <EmptyMessage
             icon="sunny-outline"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardSkeletons } from '@/components/composites/CardSkeletons';
 import { ChipGroup } from '@/components/composites/ChipGroup';
 import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
@@ -89,6 +90,7 @@ export function TeamCalendarScreen() {
         header={header}
         keyExtractor={({ user, start }) => `${user.id} ${start}`}
         renderItem={({ item }) => <AbsenceRow absence={item} />}
+        skeleton={<CardSkeletons hasFooter={false} />}
         empty={
           <EmptyMessage
             icon="people-outline"

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
 
+import { CardSkeletons } from '@/components/composites/CardSkeletons';
 import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
 import { SectionHeading } from '@/components/composites/SectionHeading';
@@ -46,6 +47,7 @@ export function NotificationsScreen({ navigation }: StackScreenProps<'Notificati
         query={query}
         items={notifications}
         renderItem={renderNotification}
+        skeleton={<CardSkeletons hasFooter={false} />}
         empty={
           <EmptyMessage
             icon="notifications-outline"

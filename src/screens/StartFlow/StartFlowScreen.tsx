@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardSkeletons } from '@/components/composites/CardSkeletons';
 import { ChipGroup } from '@/components/composites/ChipGroup';
 import { EmptyMessage } from '@/components/composites/EmptyMessage';
 import { PagedList } from '@/components/composites/PagedList';
@@ -61,6 +62,7 @@ export function StartFlowScreen() {
         query={query}
         items={matchingForms}
         renderItem={({ item }) => <FormRow form={item} />}
+        skeleton={<CardSkeletons hasFooter={false} />}
         empty={empty}
       />
     </ListLayout>

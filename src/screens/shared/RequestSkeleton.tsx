@@ -13,7 +13,8 @@ function PersonSkeleton() {
   );
 }
 
-export function FlowSkeleton() {
+/** The placeholder for the detail screen of a flow or a leave request. */
+export function RequestSkeleton() {
   return (
     <SkeletonGroup>
       <Card className="gap-3">
