@@ -1,7 +1,9 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
+from functools import cached_property
 from typing import Annotated, Any
 
 import asyncpg
@@ -12,6 +14,8 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import AsyncAdaptedQueuePool, PoolProxiedConnection
+from sqlalchemy.util import await_
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
@@ -61,6 +65,29 @@ class Base(DeclarativeBase):
     }
 
 
+class FifoPool(AsyncAdaptedQueuePool):
+    """Hands out connections in order of arrival.
+
+    In the base class, a new request can take a returned connection from a waiting one, which then goes to
+    the end of the queue. Under sustained load, some requests lose repeatedly and time out.
+    """
+
+    @cached_property
+    def checkout_lock(self) -> asyncio.Lock:
+        return asyncio.Lock()
+
+    def connect(self) -> PoolProxiedConnection:
+        await_(self.acquire_checkout_lock())
+        try:
+            return super().connect()
+        finally:
+            self.checkout_lock.release()
+
+    async def acquire_checkout_lock(self) -> None:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await self.checkout_lock.acquire()
+
+
 def get_connect_arguments(
     database_url: str, timeout_seconds: int | None, server_settings: dict[str, str]
 ) -> dict[str, object]:
@@ -93,6 +120,7 @@ def create_pooled_engine(
 ) -> AsyncEngine:
     return create_engine(
         get_connect_arguments(database_url, timeout_seconds, REQUEST_PLANNER_SETTINGS),
+        poolclass=FifoPool,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
