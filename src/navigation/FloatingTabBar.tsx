@@ -14,7 +14,6 @@ import { Touchable } from '@/components/primitives/Touchable';
 import { Typography } from '@/components/primitives/Typography';
 import { useThemeColors } from '@/theme/colors';
 import tokens from '@/theme/tokens.json';
-import { useIsCompactLayout } from '@/theme/useIsCompactLayout';
 
 import type { TabParamList } from './routes';
 
@@ -31,7 +30,6 @@ const TAB_ICONS = {
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isDark = useColorScheme() === 'dark';
-  const isCompact = useIsCompactLayout();
 
   const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
 
@@ -50,8 +48,9 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <BackgroundFade />
+      {/* The minimum width keeps the Vietnamese labels apart at 320 pt. */}
       <View
-        className={`overflow-hidden rounded-full border border-divider ${isCompact ? 'mx-1' : 'mx-gutter'}`}
+        className="w-[90%] min-w-[308px] self-center overflow-hidden rounded-full border border-divider"
         style={{ boxShadow: tokens.shadows.floating }}
       >
         <BlurView tint={isDark ? 'dark' : 'light'} intensity={80} style={StyleSheet.absoluteFill} />
