@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from typing import Any
@@ -57,6 +58,10 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_per_message_deflate": False,
 }
 
+# At the default of 700, the objects of requests in progress survive into the older generations, and are
+# traversed repeatedly.
+YOUNG_GENERATION_THRESHOLD = 10_000
+
 
 def create_app(settings: Settings, *, generate_code: Callable[[], str] = generate_random_code) -> FastAPI:
     engine = create_pooled_engine(settings.database_url, pool_size=settings.database_pool_size)
@@ -91,7 +96,16 @@ def create_app(settings: Settings, *, generate_code: Callable[[], str] = generat
     return app
 
 
+def configure_garbage_collector() -> None:
+    """Call after start-up. A full collection otherwise traverses every module and blocks the event loop."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(YOUNG_GENERATION_THRESHOLD)
+
+
 def create_production_app() -> FastAPI:
     """The factory that each process of `countersign serve` calls."""
     configure_logging()
-    return create_app(Settings())
+    app = create_app(Settings())
+    configure_garbage_collector()
+    return app
