@@ -4,58 +4,13 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Date,
-    Integer,
-    SQLColumnExpression,
-    Uuid,
-    and_,
-    bindparam,
-    join,
-    literal,
-    select,
-    tuple_,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from countersign.core.clock import get_today
-from countersign.core.dates import MAX_RANGE_DAY_COUNT
-from countersign.delegations.models import Delegation
-from countersign.users.models import Organization, User
+from countersign.delegations.substitutes import SELECT_ALL_SUBSTITUTES, SELECT_REACHABLE_SUBSTITUTES
+from countersign.users.models import Organization
 from countersign.users.schemas import UserSummary
-
-Delegator = aliased(User)
-Delegate = aliased(User)
-Manager = aliased(User)
-Fallback = aliased(User)
-TODAY = bindparam("today", type_=Date)
-
-ACTIVE_USER_DELEGATIONS = (
-    join(Delegation, Delegator, and_(Delegator.id == Delegation.delegator_id, Delegator.is_active))
-    .join(Delegate, and_(Delegate.id == Delegation.delegate_id, Delegate.is_active))
-    .outerjoin(Manager, and_(Manager.id == Delegator.manager_id, Manager.is_active))
-)
-
-# One row per current delegation, or one row with only the fallback approver if there is none.
-SELECT_SUBSTITUTES = (
-    select(Fallback.id, Fallback.name, Delegator.id, Delegate.id, Delegate.name, Manager.id, Manager.name)
-    .select_from(Organization)
-    .outerjoin(Fallback, and_(Fallback.id == Organization.fallback_approver_id, Fallback.is_active))
-    .outerjoin(
-        ACTIVE_USER_DELEGATIONS,
-        and_(
-            Delegation.organization_id == Organization.id,
-            Delegation.ended_at.is_(None),
-            Delegation.start_date <= TODAY,
-            # The upper bound always holds. Without it, the planner expects many rows and reads all users.
-            Delegation.end_date.between(TODAY, TODAY + literal(MAX_RANGE_DAY_COUNT, Integer)),
-        ),
-    )
-    .where(Organization.id == bindparam("organization_id"))
-    .order_by(Delegation.created_at, Delegation.id)
-)
 
 
 @dataclass(frozen=True)
@@ -159,9 +114,19 @@ class ApproverResolver:
         return scope
 
 
-async def load_approver_resolver(session: AsyncSession, organization: Organization) -> ApproverResolver:
+async def load_approver_resolver(
+    session: AsyncSession, organization: Organization, *, assignee_ids: Collection[UUID | None] | None = None
+) -> ApproverResolver:
+    """With assignee_ids, load only the delegations that their chains or the fallback approver's can reach.
+
+    That resolver is valid for no other assignee, and not for get_scope. None in assignee_ids is ignored.
+    """
     parameters = {"organization_id": organization.id, "today": get_today(organization.time_zone)}
-    rows = (await session.execute(SELECT_SUBSTITUTES, parameters)).all()
+    statement = SELECT_ALL_SUBSTITUTES
+    if assignee_ids is not None:
+        statement = SELECT_REACHABLE_SUBSTITUTES
+        parameters["start_user_ids"] = list({*assignee_ids, organization.fallback_approver_id} - {None})
+    rows = (await session.execute(statement, parameters)).all()
     fallback_id, fallback_name = rows[0][:2]
 
     substitute_ids: dict[UUID, list[UUID]] = {}

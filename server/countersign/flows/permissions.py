@@ -95,7 +95,7 @@ async def lock_flow(session: AsyncSession, user: User, flow_id: UUID) -> bool:
 async def get_visible_flow(session: AsyncSession, user: User, flow_id: UUID) -> Flow:
     flow, is_participant = await load_flow(session, user, flow_id)
     if not is_participant:
-        resolver = await load_approver_resolver(session, user.organization)
+        resolver = await load_approver_resolver(session, user.organization, assignee_ids=[flow.assignee_id])
         if get_current_approver_id(flow, resolver) != user.id:
             raise NotFoundError
     return flow

@@ -66,8 +66,8 @@ async def load_flow_summaries(
         return []
     parameters = get_viewer_parameters(user) | {"flow_ids": flow_ids}
     rows = (await session.execute(SELECT_SUMMARIES, parameters)).all()
-    if resolver is None and any(row.assignee_id for row in rows):
-        resolver = await load_approver_resolver(session, user.organization)
+    if resolver is None and (assignee_ids := [row.assignee_id for row in rows if row.assignee_id]):
+        resolver = await load_approver_resolver(session, user.organization, assignee_ids=assignee_ids)
     summaries: dict[UUID, FlowSummary] = {}
     for row in rows:
         summary = build_summary(row, user, build_current_step(row, resolver) if resolver else None)

@@ -83,8 +83,9 @@ async def load_step_describer(
             user_ids |= {entry.actor_id, entry.from_user_id, entry.to_user_id}
     rows = (await session.execute(SELECT_USERS, {"user_ids": list(user_ids - {None})})).all()
     users = {row.id: UserSummary(id=row.id, name=row.name) for row in rows}
-    if resolver is None and any(step.status in OPEN_STEP_STATUSES for step in steps):
-        resolver = await load_approver_resolver(session, viewer.organization)
+    open_assignee_ids = [step.assignee_id for step in steps if step.status in OPEN_STEP_STATUSES]
+    if resolver is None and open_assignee_ids:
+        resolver = await load_approver_resolver(session, viewer.organization, assignee_ids=open_assignee_ids)
     return StepDescriber(
         initiator=users[initiator_id],
         initiator_email=next(row.email for row in rows if row.id == initiator_id),

@@ -94,8 +94,9 @@ async def list_leave_requests(
 
     statement = build_page_statement(scope, status, frozenset(parameters))
     requests = (await session.scalars(statement, parameters)).all()
-    has_waiting_request = any(request.waiting_since for request in requests)
-    resolver = await load_approver_resolver(session, user.organization) if has_waiting_request else None
+    resolver = None
+    if manager_ids := [request.requester.manager_id for request in requests if request.waiting_since]:
+        resolver = await load_approver_resolver(session, user.organization, assignee_ids=manager_ids)
     return build_page(
         requests,
         page,
