@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { ACCOUNTS, getCredentials, type Credentials } from './support/accounts';
-import { pressButton } from './support/controls';
+import { approveOpenRequest, pressButton } from './support/controls';
 import { listMail } from './support/server';
 import { submitCode, submitCredentials } from './support/signIn';
 import { expect, test } from './support/test';
@@ -87,8 +87,7 @@ test.describe('from an empty database', () => {
     await joinOnPhone(managerPhone, await waitForInvitation(MANAGER_EMAIL));
     await managerPhone.goto('/inbox');
     await pressButton(managerPhone, /LS27 CSN/);
-    await pressButton(managerPhone, 'Approve');
-    await managerPhone.getByRole('button', { name: 'Approve', exact: true }).last().click();
+    await approveOpenRequest(managerPhone);
 
     await expect(employeePhone.getByRole('button', { name: 'Export PDF' })).toBeVisible();
   });
