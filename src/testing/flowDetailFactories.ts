@@ -50,6 +50,7 @@ export function createPendingFlow(overrides: Partial<FlowDetail> = {}): FlowDeta
     initiatorEmail: 'daniel@alder.example',
     fields: [{ type: 'text', key: 'purpose', label: 'Purpose', required: true }],
     values: { purpose: 'Client workshop' },
+    revision: 2,
     attachments: [],
     steps: [createStep()],
     stepStatuses: ['pending'],

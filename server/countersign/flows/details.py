@@ -49,6 +49,7 @@ async def load_flow_detail(
         initiator_email=describer.initiator_email,
         fields=flow.version.fields,
         values=flow.values,
+        revision=flow.revision,
         attachments=await load_attachments(session, flow),
         steps=steps,
         step_statuses=[step.status for step in steps],

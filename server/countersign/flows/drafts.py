@@ -13,6 +13,7 @@ from countersign.flows.attachments import (
 )
 from countersign.flows.errors import (
     AlreadySubmittedError,
+    DraftChangedError,
     FormRetiredError,
     InvalidValuesError,
     NotFinishedError,
@@ -38,6 +39,8 @@ async def save_draft(
     form_id: UUID,
     values: FormValues,
     form_version: int | None = None,
+    base_revision: int | None = None,
+    device_id: UUID | None = None,
 ) -> Flow:
     """Create or replace a draft. Its values may be invalid, but their keys must be the form's."""
     form, version = await get_form_with_version(session, user, form_id, version=form_version)
@@ -49,6 +52,11 @@ async def save_draft(
     if errors := get_unknown_key_errors(version.fields, values):
         raise InvalidValuesError(fields=errors)
 
+    # Equal values lose nothing, so a retry succeeds whatever its base_revision.
+    if values != flow.values:
+        check_base_revision(flow, base_revision, device_id)
+        flow.revision += 1
+        flow.revision_device_id = device_id
     flow.form_version = version.version
     flow.version = version
     set_values(flow, values)
@@ -56,6 +64,15 @@ async def save_draft(
     await publish_flow_changed(session, flow)
     await session.flush()
     return flow
+
+
+def check_base_revision(flow: Flow, base_revision: int | None, device_id: UUID | None) -> None:
+    """Refuse a save that would replace values which its device has not received."""
+    if base_revision is None or base_revision == flow.revision or not flow.values:
+        return
+    # A device that lost the response to its last save has an old base_revision, but newer values.
+    if device_id != flow.revision_device_id:
+        raise DraftChangedError
 
 
 async def copy_to_draft(session: AsyncSession, user: User, *, source_id: UUID, draft_id: UUID) -> Flow:
@@ -71,6 +88,7 @@ async def copy_to_draft(session: AsyncSession, user: User, *, source_id: UUID, d
         raise InvalidRequestError("id belongs to another flow", fields={"id": "already_used"})
 
     draft.source_flow_id = source.id
+    draft.revision += 1
     draft.form_version = source.form_version
     draft.version = source.version
     set_values(draft, await copy_values_with_attachments(session, source=source, draft=draft))

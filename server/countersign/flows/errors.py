@@ -24,6 +24,12 @@ class AlreadySubmittedError(DomainError):
     message = "The flow is submitted and is no longer a draft"
 
 
+class DraftChangedError(DomainError):
+    code = "draft_changed"
+    status_code = 409
+    message = "Another device saved different values after baseRevision"
+
+
 class NotSubmittedError(DomainError):
     code = "not_submitted"
     status_code = 409

@@ -110,6 +110,10 @@ class Flow(Base):
     status: Mapped[FlowStatus]
     number: Mapped[int | None]
     values: Mapped[FormValues] = mapped_column(JSONB)
+    # Increases with each change of a draft's values.
+    revision: Mapped[int] = mapped_column(server_default="1")
+    # The device that saved the revision, if known.
+    revision_device_id: Mapped[UUID | None]
     title: Mapped[str | None]
     total_amount: Mapped[Decimal | None] = mapped_column(Numeric(24, 2))
 

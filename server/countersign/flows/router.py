@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from countersign.auth.dependencies import CurrentUser
+from countersign.auth.dependencies import CurrentDevice, CurrentUser
 from countersign.core.database import SessionDependency
 from countersign.core.dates import CalendarDate
 from countersign.core.pagination import Page, PageDependency
@@ -77,7 +77,11 @@ async def get_flow(session: SessionDependency, user: CurrentUser, flow_id: UUID)
 
 @router.put("/{flow_id}")
 async def save_flow_draft(
-    session: SessionDependency, user: CurrentUser, flow_id: UUID, body: SaveDraftRequest
+    session: SessionDependency,
+    user: CurrentUser,
+    device: CurrentDevice,
+    flow_id: UUID,
+    body: SaveDraftRequest,
 ) -> FlowDetail:
     flow = await save_draft(
         session,
@@ -86,6 +90,8 @@ async def save_flow_draft(
         form_id=body.form_id,
         form_version=body.form_version,
         values=body.values,
+        base_revision=body.base_revision,
+        device_id=device.id,
     )
     await session.commit()
     return await load_flow_detail(session, user, flow)

@@ -24,6 +24,12 @@ class SaveDraftRequest(ApiModel):
     form_version: int | None = Field(
         default=None, ge=1, le=MAX_FORM_VERSION, description="The version filled in. Default: the newest."
     )
+    base_revision: int | None = Field(
+        default=None,
+        ge=0,
+        description="The revision that values are based on, or 0 for a new draft. If another device has "
+        "saved different values since, the answer is 409 draft_changed. Default: replace any revision.",
+    )
     values: FormValues
 
 
@@ -117,6 +123,7 @@ class FlowDetail(FlowSummary):
     form_version: int
     fields: list[FormField]
     values: FormValues
+    revision: int = Field(description="Increases with each change of a draft's values.")
     attachments: list[AttachmentSummary]
     steps: list[TimelineStep]
     source_flow: FlowReference | None = Field(description="The flow that this one is a copy of.")

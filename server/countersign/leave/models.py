@@ -121,6 +121,7 @@ class LeaveRequest(Base):
     # The latest withdrawal. The audit log keeps earlier ones.
     withdrawal_status: Mapped[WithdrawalStatus | None]
     withdrawal_reason: Mapped[str | None]
+    withdrawal_requested_at: Mapped[dt.datetime | None]
     withdrawal_decider_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     withdrawal_decided_at: Mapped[dt.datetime | None]
     withdrawal_comment: Mapped[str | None]

@@ -44,6 +44,7 @@ def build_withdrawal_detail(request: LeaveRequest) -> WithdrawalDetail | None:
     return WithdrawalDetail(
         status=request.withdrawal_status,
         reason=request.withdrawal_reason,
+        requested_at=request.withdrawal_requested_at,
         decider=build_user_summary(request.withdrawal_decider),
         decided_at=request.withdrawal_decided_at,
         comment=request.withdrawal_comment,

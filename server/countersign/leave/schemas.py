@@ -134,6 +134,8 @@ class LeaveRequestSummary(ApiModel):
 class WithdrawalDetail(ApiModel):
     status: WithdrawalStatus
     reason: str | None
+    # Null if the withdrawal predates migration 0005 and has no audit entry.
+    requested_at: dt.datetime | None
     decider: UserSummary | None
     decided_at: dt.datetime | None
     comment: str | None

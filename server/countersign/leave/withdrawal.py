@@ -37,10 +37,11 @@ async def request_withdrawal(
 
     request.withdrawal_status = WithdrawalStatus.PENDING
     request.withdrawal_reason = submission.reason or None
+    request.withdrawal_requested_at = get_now()
     request.withdrawal_decider = None
     request.withdrawal_decided_at = None
     request.withdrawal_comment = None
-    request.waiting_since = get_now()
+    request.waiting_since = request.withdrawal_requested_at
     await notify_about_leave(
         session, user, request, NotificationKind.LEAVE_WITHDRAWAL_REQUESTED, user_id=decider_id
     )

@@ -1,4 +1,9 @@
+from datetime import datetime
+from unittest.mock import ANY
+
 import pytest
+
+from countersign.core.clock import get_now
 
 
 @pytest.fixture
@@ -53,10 +58,22 @@ async def test_withdrawal_can_be_requested_again_after_a_decline(leave, employee
     assert withdrawal == {
         "status": "pending",
         "reason": None,
+        "requestedAt": ANY,
         "decider": None,
         "decidedAt": None,
         "comment": None,
     }
+
+
+async def test_decided_withdrawal_keeps_the_time_of_its_request(leave, employee, manager):
+    request_id = await leave.create_approved(employee, manager)
+    time_before = get_now()
+    await leave.request_withdrawal(employee, request_id)
+    time_after = get_now()
+
+    withdrawal = (await leave.decide_withdrawal(manager, request_id)).json()["withdrawal"]
+
+    assert time_before <= datetime.fromisoformat(withdrawal["requestedAt"]) <= time_after
 
 
 async def test_repeated_withdrawal_request_keeps_the_first(leave, employee, request_id):

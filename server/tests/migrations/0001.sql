@@ -22,6 +22,16 @@ VALUES ('password', 'nobody@example.com', 1, now());
 INSERT INTO audit_entries (id, organization_id, actor_id, action, details, created_at)
 VALUES (md5('audit entry')::uuid, md5('organization')::uuid, md5('employee')::uuid, 'user.signed_in', '{}', now());
 
+INSERT INTO audit_entries (id, organization_id, actor_id, action, target_id, details, created_at)
+SELECT gen_random_uuid(), md5('organization')::uuid, md5('employee')::uuid, action,
+       md5('audited withdrawal')::uuid, '{}', created_at::timestamptz
+FROM (VALUES
+    ('leave.withdrawal_requested', '2020-02-03 09:00Z'),
+    ('leave.withdrawal_cancelled', '2020-02-04 09:00Z'),
+    ('leave.withdrawal_requested', '2020-02-05 09:00Z'),
+    ('leave.withdrawal_approved', '2020-02-06 09:00Z')
+) AS entries (action, created_at);
+
 INSERT INTO notifications (id, user_id, kind, ref_type, ref_id, is_read, created_at)
 VALUES (md5('notification')::uuid, md5('employee')::uuid, 'inbox_digest', 'inbox', md5('employee')::uuid,
         false, now());

@@ -16,7 +16,9 @@ VALUES
      ARRAY[md5('employee')::uuid], now(), now(), now(), now()),
     (md5('pending flow')::uuid, md5('organization')::uuid, md5('employee')::uuid, md5('form')::uuid, 1, 'Claim',
      'pending', 1002, '{"purpose": "Lunch"}', 'Lunch', md5('manager')::uuid, now(), md5('manager')::uuid,
-     NULL, now(), now(), now(), NULL);
+     NULL, now(), now(), now(), NULL),
+    (md5('draft')::uuid, md5('organization')::uuid, md5('employee')::uuid, md5('form')::uuid, 1, 'Claim',
+     'draft', NULL, '{"purpose": "Hotel"}', 'Hotel', NULL, NULL, NULL, NULL, now(), now(), NULL, NULL);
 
 INSERT INTO flow_steps (id, flow_id, position, status, assignee_id, skip_reason, assigned_at)
 VALUES

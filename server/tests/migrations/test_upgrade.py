@@ -101,6 +101,22 @@ async def test_old_leave_request_is_approved_against_its_balance(client):
     assert (balance["used"], balance["pending"]) == ("2", "0")
 
 
+@pytest.mark.parametrize(
+    ("request_name", "expected_time"),
+    [("audited withdrawal", "2020-02-05T09:00:00Z"), ("unaudited withdrawal", None)],
+)
+async def test_old_withdrawal_has_the_time_of_its_last_audited_request(client, request_name, expected_time):
+    response = await client.get(f"/leave/requests/{get_id(request_name)}", headers=get_headers("employee"))
+
+    assert response.json()["withdrawal"]["requestedAt"] == expected_time
+
+
+async def test_old_draft_is_at_revision_1(client):
+    flow = (await client.get(f"/flows/{get_id('draft')}", headers=get_headers("employee"))).json()
+
+    assert (flow["revision"], flow["values"]) == (1, {"purpose": "Hotel"})
+
+
 async def test_old_flow_completes_with_its_values(client):
     path = f"/flows/{get_id('pending flow')}/steps/{get_id('pending step')}/act"
 

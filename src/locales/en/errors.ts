@@ -40,6 +40,7 @@ export const errors = {
   form_changed: 'This form was just updated. Check your answers and submit again.',
   form_retired: 'This form is no longer in use. Ask your administrator.',
   already_submitted: 'This request was already submitted.',
+  draft_changed: 'This draft was changed on another device.',
   not_submitted: 'This request is still a draft.',
   not_finished: 'This request is still in progress, so it can’t be copied.',
   not_initiator: 'Only the person who started this request can do this.',

@@ -40,6 +40,7 @@ export const errors: typeof english = {
   form_changed: 'Biểu mẫu vừa được cập nhật. Hãy kiểm tra câu trả lời rồi gửi lại.',
   form_retired: 'Biểu mẫu này không còn được sử dụng. Hãy hỏi quản trị viên.',
   already_submitted: 'Yêu cầu này đã được gửi.',
+  draft_changed: 'Bản nháp này đã được sửa trên thiết bị khác.',
   not_submitted: 'Yêu cầu này vẫn là bản nháp.',
   not_finished: 'Yêu cầu này đang được xử lý nên chưa thể sao chép.',
   not_initiator: 'Chỉ người tạo yêu cầu mới có thể làm việc này.',

@@ -21,6 +21,7 @@ const PENDING_WITHDRAWAL = {
   withdrawal: {
     status: 'pending',
     reason: 'Trip cancelled',
+    requestedAt: '2020-02-17T12:00:00Z',
     decider: null,
     decidedAt: null,
     comment: null,
@@ -85,6 +86,20 @@ it('shows the decider, on whose behalf they acted, and the comment', async () =>
   expect(await screen.findByText('Sofia Lind')).toBeOnTheScreen();
   expect(screen.getByText('On behalf of Lena Weber')).toBeOnTheScreen();
   expect(screen.getByText('Release week')).toBeOnTheScreen();
+});
+
+it('shows when the withdrawal was requested', async () => {
+  await renderDetail(PENDING_WITHDRAWAL);
+
+  expect(await screen.findByText(/17 Feb/)).toBeOnTheScreen();
+});
+
+it('shows a withdrawal whose time is unknown', async () => {
+  const withdrawal = { ...PENDING_WITHDRAWAL.withdrawal, requestedAt: null };
+
+  await renderDetail({ ...PENDING_WITHDRAWAL, withdrawal });
+
+  expect(await screen.findByText('Asked to withdraw')).toBeOnTheScreen();
 });
 
 it.each([

@@ -30,8 +30,14 @@ export function listActivity(request: LeaveRequestDetail): ActivityEntry[] {
       comment: request.comment,
     });
   }
-  if (withdrawal)
-    entries.push({ kind: 'withdrawalRequested', person: requester, comment: withdrawal.reason });
+  if (withdrawal) {
+    entries.push({
+      kind: 'withdrawalRequested',
+      person: requester,
+      time: withdrawal.requestedAt,
+      comment: withdrawal.reason,
+    });
+  }
   if (withdrawal?.decider && withdrawal.status !== 'pending') {
     entries.push({
       kind: `withdrawal_${withdrawal.status}`,
