@@ -1,5 +1,6 @@
 import { getCredentials } from './support/accounts';
 import { getButton, getTextbox } from './support/controls';
+import { changeDraftElsewhere } from './support/drafts';
 import {
   attachFiles,
   fillExpenseClaim,
@@ -79,6 +80,22 @@ test('a saved draft opens with its file on another device', async ({
   await expect(getTextbox(otherPage, 'Amount, row 2')).toHaveValue('7.25');
   expect(await listAttachmentNames(await submitForm(otherPage))).toEqual(['Taxi.pdf']);
 });
+
+for (const [buttonName, expectedTitle] of [
+  ['Keep this phone’s version', PURPOSE],
+  ['Use the other version', 'Client dinner'],
+]) {
+  test(`"${buttonName}" decides what a draft changed on two devices submits`, async ({ page }) => {
+    await changeDraftElsewhere(page, { purpose: 'Client dinner' });
+    await getButton(page, 'Submit').click();
+
+    await getButton(page, 'Compare').click();
+    await getButton(page, buttonName).click();
+    await submitForm(page);
+
+    expect(await findOwnFlows(expectedTitle)).toMatchObject([{ status: 'pending' }]);
+  });
+}
 
 test('a removed file is not submitted', async ({ page, context }) => {
   await uploadFile(page, 'Files, for Receipts', await createPdfFile(context, 'Taxi.pdf'));

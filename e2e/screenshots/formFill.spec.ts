@@ -1,5 +1,6 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureSheet } from '../support/captureScreen';
 import { getButton, getTextbox } from '../support/controls';
+import { changeDraftElsewhere } from '../support/drafts';
 import {
   attachFiles,
   chooseDate,
@@ -69,6 +70,20 @@ test('submission states', async ({ page, context }) => {
   await getButton(page, 'Submit').click();
   await expect(getButton(page, 'Save draft')).toBeDisabled();
   await captureScreen(page, 'form-fill-submitting');
+});
+
+test('draft changed on another device', async ({ page }) => {
+  await openForm(page, 'Expense claim');
+  await fillExpenseClaim(page, 'Team lunch and taxi');
+  const expenses = [{ item: 'Dinner', amount: '86.40' }];
+  await changeDraftElsewhere(page, { purpose: 'Client dinner in Leeds', date: '', expenses });
+  await getButton(page, 'Submit').click();
+  await expect(getButton(page, 'Compare')).toBeVisible();
+  await expect(page.getByText('Saved to My flows')).not.toBeInViewport();
+  await captureScreen(page, 'form-fill-conflict');
+
+  await getButton(page, 'Compare').click();
+  await captureSheet(page, 'form-fill-conflict-sheet');
 });
 
 test('table cell error and removed row', async ({ page }) => {

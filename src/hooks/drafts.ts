@@ -6,8 +6,8 @@ import { invalidateKeys } from '@/cache/invalidation';
 import { usePlatform } from '@/platform/PlatformProvider';
 import { hasErrorCode, isNotFoundError } from '@/services/ApiError';
 import { deleteServerDraft } from '@/services/drafts';
-import { deleteDraft, loadDrafts, useDraftsStore, type Draft } from '@/stores/drafts';
-import { openDraft } from '@/stores/drafts/opening';
+import { deleteDraft, loadDrafts, saveDraft, useDraftsStore, type Draft } from '@/stores/drafts';
+import { openDraft, type OpenedDraft } from '@/stores/drafts/opening';
 
 import { queryKeys } from './queryKeys';
 import { useCurrentUser } from './useCurrentUser';
@@ -69,4 +69,18 @@ export function useOpenedDraft(draftId: string, isNew: boolean) {
     gcTime: 0,
     meta: { persist: false },
   });
+}
+
+/** Returns a function that stores `draft` on the device and makes it the result of `useOpenedDraft`. */
+export function useReplaceOpenedDraft() {
+  const userId = useCurrentUser().id;
+  const queryClient = useQueryClient();
+  return async (draft: Draft): Promise<void> => {
+    // The server has this version, so full storage must not stop it opening.
+    await Promise.allSettled([saveDraft(userId, draft)]);
+    const opened: OpenedDraft = { status: 'open', draft, wasUnreadable: false };
+    queryClient.setQueryData(queryKeys.openedDraft(draft.id), opened);
+    // The other device may have had a newer version of the form.
+    void invalidateKeys(queryClient, [queryKeys.form(draft.formId), queryKeys.flowLists]);
+  };
 }

@@ -6,6 +6,7 @@ import type { FlowDetail } from './generated';
 interface DraftContent {
   formId: string;
   formVersion: number;
+  baseRevision: number;
   values: FormValues;
 }
 

@@ -13,6 +13,7 @@ export function createDraft(overrides = {}) {
     uploads: [],
     updatedAt: '2027-03-04T10:00:00.000Z',
     isSynced: false,
+    baseRevision: 0,
     ...overrides,
   };
 }

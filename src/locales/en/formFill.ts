@@ -21,6 +21,17 @@ export const formFill = {
     dismiss: 'Dismiss',
     retired: 'This form is no longer in use, so it can’t be submitted. Ask your administrator.',
   },
+  conflict: {
+    compare: 'Compare',
+    blocksSubmit: 'Choose a version before you submit',
+    title: 'Which version do you want?',
+    description: 'The other device saved on {{time}}. The version you don’t choose is discarded.',
+    thisPhone: 'This phone',
+    otherDevice: 'Other device',
+    blank: 'Not filled in',
+    keepOwn: 'Keep this phone’s version',
+    takeOther: 'Use the other version',
+  },
   route: {
     goesTo: 'Goes to {{names}}',
     separator: ', then ',

@@ -23,6 +23,17 @@ export const formFill: typeof english = {
     dismiss: 'Bỏ qua',
     retired: 'Biểu mẫu này không còn được sử dụng nên không thể gửi. Hãy hỏi quản trị viên.',
   },
+  conflict: {
+    compare: 'So sánh',
+    blocksSubmit: 'Hãy chọn một bản trước khi gửi',
+    title: 'Bạn muốn dùng bản nào?',
+    description: 'Thiết bị kia đã lưu lúc {{time}}. Bản không được chọn sẽ bị xóa.',
+    thisPhone: 'Điện thoại này',
+    otherDevice: 'Thiết bị kia',
+    blank: 'Chưa điền',
+    keepOwn: 'Giữ bản trên điện thoại này',
+    takeOther: 'Dùng bản của thiết bị kia',
+  },
   route: {
     goesTo: 'Gửi đến {{names}}',
     separator: ', rồi đến ',

@@ -32,8 +32,15 @@ function DraftLoader({ formId, flowId }: StackScreenProps<'FormFill'>['route']['
   // A cached form that is older than the draft would drop the values of its newer fields.
   if (form && opened?.status === 'open' && form.version >= (opened.draft?.formVersion ?? 0)) {
     const { draft, wasUnreadable } = opened;
+    // The key restarts the editor when the user takes another device's version of the draft.
     return (
-      <VersionedEditor draftId={draftId} form={form} draft={draft} wasUnreadable={wasUnreadable} />
+      <VersionedEditor
+        key={draft?.updatedAt}
+        draftId={draftId}
+        form={form}
+        draft={draft}
+        wasUnreadable={wasUnreadable}
+      />
     );
   }
   const pendingQuery = draftQuery.isError ? draftQuery : formQuery;

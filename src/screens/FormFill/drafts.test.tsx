@@ -87,6 +87,7 @@ describe('Save draft', () => {
     expect(api.getRequests('PUT /flows/*')[0].body).toEqual({
       formId: 'form-1',
       formVersion: 1,
+      baseRevision: 0,
       values: { purpose: '', price: 'about 5' },
     });
     expect(getLocalDrafts()).toMatchObject([{ isSynced: true }]);

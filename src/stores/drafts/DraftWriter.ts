@@ -3,11 +3,14 @@ import { createStore } from 'zustand';
 import type { FormValues } from '@/forms/fields';
 import { getTitle, getTotalAmount } from '@/forms/values';
 import type { FileStore } from '@/platform/fileStore';
+import { hasErrorCode } from '@/services/ApiError';
 import { putDraft } from '@/services/drafts';
-import type { FormDetail } from '@/services/generated';
+import { fetchFlow } from '@/services/flows';
+import type { FlowDetail, FormDetail } from '@/services/generated';
 
 import { UploadQueue, type Upload } from '../uploadQueue';
 import { deleteDraft, saveDraft, type Draft } from '.';
+import { convertServerDraft } from './opening';
 import { DraftTooLargeError } from './storage';
 
 const AUTOSAVE_DELAY_MS = 400;
@@ -30,7 +33,10 @@ interface DraftWriterOptions {
 export class DraftWriter {
   readonly uploadQueue: UploadQueue;
   readonly statusStore;
+  /** The other device's version, from a refused save until the user chooses one. */
+  readonly conflictStore = createStore<Draft | null>(() => null);
   private draft: Draft | null;
+  private baseRevision: number;
   /** The values that the device and the server last received, as JSON. */
   private savedJson: string;
   private syncedJson: string | null;
@@ -45,6 +51,7 @@ export class DraftWriter {
     this.uploadQueue = new UploadQueue(owner, fileStore, uploads);
     this.statusStore = createStore<SaveStatus>(() => (openedDraft ? 'saved' : 'empty'));
     this.draft = openedDraft;
+    this.baseRevision = openedDraft?.baseRevision ?? 0;
     this.savedJson = JSON.stringify(getValues());
     const isSynced = openedDraft?.isSynced && openedDraft.formVersion === form.version;
     this.syncedJson = isSynced ? this.savedJson : null;
@@ -93,6 +100,15 @@ export class DraftWriter {
     return this.lastSync;
   }
 
+  /** Resolves the conflict: the next sync may replace `otherDraft` on the server. */
+  keepOwnVersion(otherDraft: Draft): void {
+    this.baseRevision = otherDraft.baseRevision;
+    this.conflictStore.setState(null);
+    for (const [id, error] of Object.entries(this.uploadQueue.store.getState().errors)) {
+      if (hasErrorCode(error, 'draft_changed')) this.uploadQueue.retryUpload(id);
+    }
+  }
+
   /** Deletes the draft from the device, and ignores later saves. */
   async delete(): Promise<void> {
     const { userId, draftId, fileStore } = this.options;
@@ -101,12 +117,12 @@ export class DraftWriter {
   }
 
   private async sendDraft(): Promise<void> {
-    const { draftId, form, getValues, onSynced } = this.options;
+    const { getValues, onSynced } = this.options;
     const values = getValues();
     const json = JSON.stringify(values);
     const finishedUploads = this.uploadQueue.uploads.filter((upload) => upload.isUploaded);
 
-    const flow = await putDraft(draftId, { formId: form.id, formVersion: form.version, values });
+    const flow = await this.putValues(values);
 
     // Another device may have removed a file from the server's draft.
     for (const { id } of finishedUploads) {
@@ -114,8 +130,24 @@ export class DraftWriter {
       if (!isStored) this.uploadQueue.retryUpload(id);
     }
     this.syncedJson = json;
+    this.baseRevision = flow.revision;
+    this.conflictStore.setState(null);
     await this.save();
     onSynced();
+  }
+
+  private async putValues(values: FormValues): Promise<FlowDetail> {
+    const { draftId, form } = this.options;
+    const content = { formId: form.id, formVersion: form.version, values };
+    try {
+      return await putDraft(draftId, { ...content, baseRevision: this.baseRevision });
+    } catch (error) {
+      if (hasErrorCode(error, 'draft_changed')) {
+        this.syncedJson = null;
+        this.conflictStore.setState(convertServerDraft(await fetchFlow(draftId)));
+      }
+      throw error;
+    }
   }
 
   private createDraft(values: FormValues): Draft {
@@ -133,6 +165,7 @@ export class DraftWriter {
       uploads,
       updatedAt: new Date().toISOString(),
       isSynced: this.savedJson === this.syncedJson && uploads.every((upload) => upload.isUploaded),
+      baseRevision: this.baseRevision,
     };
   }
 }

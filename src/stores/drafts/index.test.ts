@@ -33,6 +33,13 @@ it('restores a draft and its files after a restart', async () => {
   expect((await restartAs('maya')).drafts).toEqual({ [draft.id]: draft });
 });
 
+it('loads a draft of format 1 unchanged, as based on revision 1', async () => {
+  const { baseRevision: _baseRevision, ...draft } = createDraft({ uploads: [UPLOAD] });
+  await AsyncStorage.setItem('drafts/maya/draft-1', JSON.stringify({ formatVersion: 1, draft }));
+
+  expect((await restartAs('maya')).drafts).toEqual({ [draft.id]: { ...draft, baseRevision: 1 } });
+});
+
 it('does not load another user’s drafts', async () => {
   await saveDraft('maya', createDraft());
 
@@ -44,7 +51,7 @@ it('does not load another user’s drafts', async () => {
 it.each([
   ['invalid JSON', '{"formatVersion":'],
   ['a missing property', JSON.stringify({ formatVersion: 1, draft: { id: 'other' } })],
-  ['another format', JSON.stringify({ formatVersion: 2, draft: createDraft({ id: 'other' }) })],
+  ['a future format', JSON.stringify({ formatVersion: 3, draft: createDraft({ id: 'other' }) })],
 ])('loads the remaining drafts beside an entry with %s', async (_name, json) => {
   await saveDraft('maya', createDraft());
   await AsyncStorage.setItem('drafts/maya/other', json);

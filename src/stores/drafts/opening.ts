@@ -5,7 +5,7 @@ import type { FlowDetail } from '@/services/generated';
 
 import { deleteDraft, loadDrafts, saveDraft, useDraftsStore, type Draft } from '.';
 
-type OpenedDraft =
+export type OpenedDraft =
   | { status: 'open'; draft: Draft | null; wasUnreadable: boolean }
   | { status: 'submitted' }
   | { status: 'deleted' };
@@ -18,7 +18,7 @@ interface OpenDraftOptions {
   fileStore: FileStore;
 }
 
-function convertServerDraft(flow: FlowDetail): Draft {
+export function convertServerDraft(flow: FlowDetail): Draft {
   return {
     id: flow.id,
     formId: flow.formId,
@@ -31,6 +31,7 @@ function convertServerDraft(flow: FlowDetail): Draft {
     uploads: flow.attachments.map((attachment) => ({ ...attachment, isUploaded: true })),
     updatedAt: new Date(flow.updatedAt).toISOString(),
     isSynced: true,
+    baseRevision: flow.revision,
   };
 }
 

@@ -20,9 +20,13 @@ export interface Draft {
   updatedAt: string;
   /** Whether the server has these values and files. */
   isSynced: boolean;
+  /** The server's revision that the values are based on, or 0 if the server confirmed no save. */
+  baseRevision: number;
 }
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+// Format 1 has no `baseRevision`. The server numbered the drafts that it then had as revision 1.
+const FORMAT_1_BASE_REVISION = 1;
 // Android writes a larger entry than about 2 MB, and then fails to read it.
 const MAX_ENTRY_SIZE_BYTES = 1_500_000;
 
@@ -36,7 +40,7 @@ const uploadSchema = object({
 });
 
 const entrySchema = object({
-  formatVersion: number().required().oneOf([FORMAT_VERSION]),
+  formatVersion: number().required().oneOf([1, FORMAT_VERSION]),
   draft: object({
     id: string().required(),
     formId: string().required(),
@@ -49,6 +53,7 @@ const entrySchema = object({
     uploads: array(uploadSchema).required(),
     updatedAt: string().datetime().required(),
     isSynced: boolean().required(),
+    baseRevision: number(),
   }).required(),
 }).strict();
 
@@ -64,10 +69,11 @@ export async function listEntryIds(userId: string): Promise<string[]> {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
-/** Rejects if the entry is missing, corrupt or of another format version. */
+/** Rejects if the entry is missing, corrupt or of an unknown format version. */
 export async function readEntry(userId: string, draftId: string): Promise<Draft> {
   const json = await AsyncStorage.getItem(getKeyPrefix(userId) + draftId);
-  return entrySchema.validateSync(JSON.parse(json ?? '')).draft as Draft;
+  const { draft } = entrySchema.validateSync(JSON.parse(json ?? ''));
+  return { baseRevision: FORMAT_1_BASE_REVISION, ...draft } as Draft;
 }
 
 export async function writeEntry(userId: string, draft: Draft): Promise<void> {

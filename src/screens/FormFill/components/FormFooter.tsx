@@ -9,12 +9,13 @@ import { Button } from '@/components/primitives/Button';
 import { useUploadStatus } from '@/hooks/uploads';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { isTransientError } from '@/services/ApiError';
+import { hasErrorCode, isTransientError } from '@/services/ApiError';
 import type { FormDetail } from '@/services/generated';
 import type { DraftWriter } from '@/stores/drafts/DraftWriter';
 
 import { useRouteNote } from '../hooks/useRouteNote';
 import type { Submission } from '../hooks/useSubmitDraft';
+import { DraftConflict } from './DraftConflict';
 
 interface FormFooterProps {
   form: FormDetail;
@@ -26,12 +27,14 @@ export function FormFooter({ form, writer, submission }: FormFooterProps) {
   const { t } = useTranslation(['formFill', 'common']);
   const isOnline = useIsOnline();
   const saveStatus = useStore(writer.statusStore);
+  const hasConflict = useStore(writer.conflictStore, (otherDraft) => otherDraft !== null);
   const uploadStatus = useUploadStatus(writer.uploadQueue);
   const routeNote = useRouteNote(form);
   const saving = useSaveDraft(writer);
 
   function getBlockingReason(): string | undefined {
     if (!isOnline) return t('common:needsConnection');
+    if (hasConflict) return t('conflict.blocksSubmit');
     return uploadStatus === 'complete' ? undefined : t(`upload.${uploadStatus}`);
   }
   const blockingReason = getBlockingReason();
@@ -41,6 +44,7 @@ export function FormFooter({ form, writer, submission }: FormFooterProps) {
       {(saveStatus === 'storageFull' || saveStatus === 'tooLarge') && (
         <Banner tone="danger" message={t(`draft.${saveStatus}`)} />
       )}
+      <DraftConflict fields={form.fields} writer={writer} onKept={() => saving.mutate(isOnline)} />
       {submission.errorMessage ? <Banner tone="danger" message={submission.errorMessage} /> : null}
       <FooterActions note={blockingReason ?? routeNote}>
         <Button
@@ -76,7 +80,8 @@ function useSaveDraft(writer: DraftWriter) {
         showToast(t('draft.savedOnPhone'));
       }
     } catch (error) {
-      if (isOnDevice && isTransientError(error)) showToast(t('draft.savedOnPhone'));
+      const canSaveLater = isTransientError(error) || hasErrorCode(error, 'draft_changed');
+      if (isOnDevice && canSaveLater) showToast(t('draft.savedOnPhone'));
       else showToast(getErrorMessage(error), 'error');
     }
   }

@@ -113,5 +113,7 @@ export function useSubmitDraft(options: SubmitDraftOptions): Submission {
   }
 
   const errorMessage = isTransientError(error) ? t('submitUnconfirmed') : getErrorMessage(error);
-  return { submit, isSubmitting: isPending, errorMessage: error ? errorMessage : null };
+  // `DraftConflict` explains `draft_changed`.
+  const isErrorShown = error !== null && !hasErrorCode(error, 'draft_changed');
+  return { submit, isSubmitting: isPending, errorMessage: isErrorShown ? errorMessage : null };
 }

@@ -54,7 +54,7 @@ function createRoutes(form) {
   return {
     'GET /forms/*': form,
     'POST /flows/route-preview': createRoute({ name: 'Lena Weber' }, { name: 'Priya Nair' }),
-    'PUT /flows/*': () => ({ status: 'draft', attachments }),
+    'PUT /flows/*': () => ({ status: 'draft', revision: 2, attachments }),
     'POST /flows/*/submit': (request) => ({ id: getFlowId(request), status: 'pending' }),
     'POST /attachments': ({ body }) => attachments.push({ id: body.get('id') }),
   };
