@@ -64,6 +64,20 @@ test('a draft saved offline survives a restart and is submitted later', async ({
   expect(await listAttachmentNames(await submitForm(page))).toEqual(['Taxi.pdf']);
 });
 
+test('a draft that exists only on the phone is deleted offline', async ({ page }) => {
+  await goOffline(page);
+  await getButton(page, 'Save draft').click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await page.goto('/my-flows?status=draft');
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+
+  await getButton(page, `Delete draft: ${PURPOSE}`).click();
+  await getButton(page, 'Delete draft').click();
+
+  await expect(page.getByText('Draft deleted')).toBeVisible();
+  await expect(page.getByText(PURPOSE)).toHaveCount(0);
+});
+
 test('a saved draft opens with its file on another device', async ({
   page,
   context,

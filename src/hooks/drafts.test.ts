@@ -42,6 +42,15 @@ describe('useDeleteDraft', () => {
     expect(await deleteAndListIds('unsynced')).toEqual(['synced']);
   });
 
+  it('asks the server too, which may have a first save whose response was lost', async () => {
+    const environment = createTestEnvironment();
+    const { result } = renderHook(useDeleteDraft, environment);
+
+    await act(() => result.current.mutateAsync('unsynced'));
+
+    expect(environment.api.getRequests('DELETE /flows/unsynced')).toHaveLength(1);
+  });
+
   it('keeps the device’s copy if the request fails', async () => {
     const routes = { 'DELETE /flows/*': NETWORK_FAILURE };
 

@@ -6,7 +6,14 @@ import { invalidateKeys } from '@/cache/invalidation';
 import { usePlatform } from '@/platform/PlatformProvider';
 import { hasErrorCode, isNotFoundError } from '@/services/ApiError';
 import { deleteServerDraft } from '@/services/drafts';
-import { deleteDraft, loadDrafts, saveDraft, useDraftsStore, type Draft } from '@/stores/drafts';
+import {
+  deleteDraft,
+  isOnDeviceOnly,
+  loadDrafts,
+  saveDraft,
+  useDraftsStore,
+  type Draft,
+} from '@/stores/drafts';
 import { openDraft, type OpenedDraft } from '@/stores/drafts/opening';
 
 import { queryKeys } from './queryKeys';
@@ -36,6 +43,12 @@ export function useLocalDrafts(): Draft[] {
   );
 }
 
+async function deleteServerDraftIfStored(draftId: string): Promise<void> {
+  await deleteServerDraft(draftId).catch((error: unknown) => {
+    if (!isNotFoundError(error) && !hasErrorCode(error, 'already_submitted')) throw error;
+  });
+}
+
 /** Deletes a draft, by id, from the server and then from the device. */
 export function useDeleteDraft() {
   const userId = useCurrentUser().id;
@@ -43,10 +56,11 @@ export function useDeleteDraft() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (draftId: string) => {
-      await deleteServerDraft(draftId).catch((error: unknown) => {
-        const isOnDeviceOnly = isNotFoundError(error) || hasErrorCode(error, 'already_submitted');
-        if (!isOnDeviceOnly) throw error;
-      });
+      const draft = useDraftsStore.getState().drafts[draftId];
+      // Online, the request is always sent: the response to a first save may have been lost.
+      if (onlineManager.isOnline() || !isOnDeviceOnly(draft)) {
+        await deleteServerDraftIfStored(draftId);
+      }
       await deleteDraft(userId, draftId, fileStore);
     },
     onSuccess: (_result, draftId) => {

@@ -69,11 +69,20 @@ describe('drafts', () => {
   const params = { status: 'draft' };
   const serverDraft = createFlowSummary({ status: 'draft', number: null, currentStep: null });
 
-  async function saveLocalDraft(title: string) {
+  async function saveLocalDraft(title: string, baseRevision = 2) {
     await loadDrafts(MAYA.id);
     const { id, formId, formName, formIcon, updatedAt } = serverDraft;
     const content = { formVersion: 1, totalAmount: null, values: {}, uploads: [], isSynced: false };
-    await saveDraft(MAYA.id, { id, formId, formName, formIcon, updatedAt, title, ...content });
+    await saveDraft(MAYA.id, {
+      id,
+      formId,
+      formName,
+      formIcon,
+      updatedAt,
+      title,
+      baseRevision,
+      ...content,
+    });
   }
 
   beforeEach(() => useDraftsStore.setState(useDraftsStore.getInitialState()));
@@ -125,5 +134,26 @@ describe('drafts', () => {
 
     await screen.findByText('Draft deleted');
     expect(api.getRequests('DELETE /flows/flow-1')).toHaveLength(1);
+  });
+
+  it('deletes a draft that never reached the server while offline', async () => {
+    await saveLocalDraft('Edited on the train', 0);
+    const { api } = await renderMyFlows({ params, isOnline: false });
+    await pressControl('button', 'Delete draft: Edited on the train');
+
+    await pressControl('button', 'Delete draft');
+
+    await screen.findByText('Draft deleted');
+    expect(useDraftsStore.getState().drafts).toEqual({});
+    expect(api.getRequests('DELETE /flows/*')).toEqual([]);
+  });
+
+  it('needs a connection to delete a draft that the server has', async () => {
+    await saveLocalDraft('Edited on the train');
+    await renderMyFlows({ params, isOnline: false });
+
+    await pressControl('button', 'Delete draft: Edited on the train');
+
+    expect(await screen.findByRole('button', { name: 'Delete draft' })).toBeDisabled();
   });
 });

@@ -22,6 +22,11 @@ function isLoaded(userId: string): boolean {
   return useDraftsStore.getState().userId === userId;
 }
 
+/** Whether the server has confirmed no save of `draft`. */
+export function isOnDeviceOnly(draft: Draft | undefined): boolean {
+  return draft?.baseRevision === 0;
+}
+
 /** Reads the stored drafts of `userId` into memory, unless they are already there. */
 export async function loadDrafts(userId: string): Promise<void> {
   if (isLoaded(userId)) return;

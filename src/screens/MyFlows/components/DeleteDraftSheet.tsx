@@ -7,6 +7,7 @@ import { showToast } from '@/components/composites/Toast';
 import { useDeleteDraft } from '@/hooks/drafts';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { isOnDeviceOnly } from '@/stores/drafts';
 
 import type { MyFlowsItem } from '../hooks/useMyFlows';
 
@@ -20,6 +21,7 @@ export function DeleteDraftSheet({ draft, onClosed }: DeleteDraftSheetProps) {
   const { t } = useTranslation(['lists', 'common']);
   const [isOpen, setIsOpen] = useState(true);
   const isOnline = useIsOnline();
+  const canDelete = isOnline || ('baseRevision' in draft && isOnDeviceOnly(draft));
   const deletion = useDeleteDraft();
   const getErrorMessage = useErrorMessage();
 
@@ -38,10 +40,10 @@ export function DeleteDraftSheet({ draft, onClosed }: DeleteDraftSheetProps) {
       confirmLabel={t('myFlows.deleteDraft')}
       onConfirm={() => deletion.mutate(draft.id, { onSuccess: handleDeleted })}
       isLoading={deletion.isPending}
-      isConfirmDisabled={!isOnline}
+      isConfirmDisabled={!canDelete}
       error={deletion.error ? getErrorMessage(deletion.error) : undefined}
     >
-      {!isOnline && (
+      {!canDelete && (
         <Banner tone="neutral" icon="cloud-offline-outline" message={t('common:needsConnection')} />
       )}
     </ConfirmationSheet>
