@@ -33,4 +33,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file includes the Babel transform of React Native when the cache is cold.
   testTimeout: 60_000,
+  // A worker grows past 1 GB otherwise, and can then take longer to exit than the 500 ms jest allows.
+  workerIdleMemoryLimit: '600MB',
 };
