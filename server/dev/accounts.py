@@ -2,6 +2,7 @@ import json
 
 from dev.settings import SERVER_DIRECTORY
 
-ACCOUNTS_FILE = json.loads((SERVER_DIRECTORY.parent / "dev" / "accounts.json").read_text(encoding="utf-8"))
-PASSWORD: str = ACCOUNTS_FILE["password"]
-ACCOUNTS: dict[str, dict[str, str]] = ACCOUNTS_FILE["accounts"]
+ACCOUNTS_PATH = SERVER_DIRECTORY.parent / "dev" / "accounts.json"
+TEST_LOGINS = json.loads(ACCOUNTS_PATH.read_text(encoding="utf-8"))
+PASSWORD: str = TEST_LOGINS["password"]
+ACCOUNTS: dict[str, dict[str, str]] = TEST_LOGINS["accounts"]

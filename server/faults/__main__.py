@@ -52,7 +52,8 @@ def main() -> None:
         print(f"{'FAIL' if violations else 'ok  '} {check}")
         for violation in violations[:MAX_PRINTED_VIOLATION_COUNT]:
             print(f"       {violation}")
-    sys.exit(any(violations_by_check.values()))
+    if any(violations_by_check.values()):
+        sys.exit(1)
 
 
 if __name__ == "__main__":

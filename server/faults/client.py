@@ -34,6 +34,7 @@ class RetryingClient:
         self.failed_attempt_counts: Counter[str] = Counter()
 
     async def attempt_request(self, method: str, path: str, **options: Any) -> httpx.Response | None:
+        """Return None after a transport error or a 5xx."""
         url = f"http://{LOOPBACK_HOST}:{next(self.ports)}{path}"
         try:
             response = await self.http_client.request(method, url, timeout=REQUEST_TIMEOUT_SECONDS, **options)
@@ -52,7 +53,7 @@ class RetryingClient:
         headers = {"Authorization": f"Bearer {account.token}"} if account else {}
         is_retry = False
         async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
-            while not (response := await self.attempt_request(method, path, headers=headers, **options)):
+            while (response := await self.attempt_request(method, path, headers=headers, **options)) is None:
                 is_retry = True
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
         self.operation_count += 1

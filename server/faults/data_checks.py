@@ -16,7 +16,7 @@ from countersign.flows.models import Flow
 from countersign.flows.submission import FIRST_FLOW_NUMBER
 from countersign.leave.models import ACTIVE_STATUSES, LeaveBalance, LeaveRequest, LeaveStatus
 from countersign.notifications.models import Notification, NotificationRefType
-from faults.workload import Acknowledgements
+from faults.acknowledgements import Acknowledgements
 
 Key = TypeVar("Key")
 

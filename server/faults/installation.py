@@ -7,11 +7,14 @@ from email.message import EmailMessage
 from pathlib import Path
 
 from aiosmtpd.controller import Controller
+from httpx import AsyncClient
 from sqlalchemy import make_url
 
 from countersign.core.settings import Settings
+from dev.commands import build_environment
 from dev.ports import find_free_port
 from dev.smtp_sink import MailHandler
+from faults.client import RetryingClient
 from faults.processes import ServerProcess
 from faults.proxy import LOOPBACK_HOST, LoopbackProxy
 
@@ -46,17 +49,21 @@ def get_proxied_url(url: str, proxy: LoopbackProxy) -> str:
     return make_url(url).set(host=LOOPBACK_HOST, port=proxy.port).render_as_string(hide_password=False)
 
 
-def build_environment(settings: Settings, proxies: Proxies) -> dict[str, str]:
-    return {
-        "DATABASE_URL": get_proxied_url(settings.database_url, proxies.postgresql),
-        "REDIS_URL": get_proxied_url(settings.redis_url, proxies.redis),
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "ATTACHMENT_DIRECTORY": str(settings.attachment_directory),
-        "SMTP_HOST": LOOPBACK_HOST,
-        "SMTP_PORT": str(proxies.smtp.port),
-        "SMTP_SECURITY": "none",
-        "SMTP_SENDER": settings.smtp_sender,
-    }
+def build_proxied_settings(settings: Settings, proxies: Proxies) -> Settings:
+    return settings.model_copy(
+        update={
+            "database_url": get_proxied_url(settings.database_url, proxies.postgresql),
+            "redis_url": get_proxied_url(settings.redis_url, proxies.redis),
+            "smtp_host": LOOPBACK_HOST,
+            "smtp_port": proxies.smtp.port,
+            "smtp_security": "none",
+        }
+    )
+
+
+async def wait_until_ready(http_client: AsyncClient, installation: Installation) -> None:
+    for port in installation.api_processes:
+        await RetryingClient(http_client, [port]).send_idempotent(None, "GET", "/health/ready")
 
 
 @asynccontextmanager
@@ -76,7 +83,7 @@ async def run_installation(settings: Settings, *, log_directory: Path) -> AsyncI
             await proxy.start()
             stack.callback(proxy.stop)
 
-        environment = build_environment(settings, proxies)
+        environment = build_environment(build_proxied_settings(settings, proxies))
         api_processes = {
             port: ServerProcess(["serve", f"--port={port}"], environment, log_directory / f"api-{port}.log")
             for port in (find_free_port() for _ in range(API_PROCESS_COUNT))

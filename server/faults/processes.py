@@ -1,11 +1,12 @@
 import asyncio
 import os
 import signal
-import sys
 from collections.abc import Mapping, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
+
+from dev.commands import COUNTERSIGN_COMMAND
 
 
 @dataclass
@@ -20,8 +21,9 @@ class ServerProcess:
     async def start(self) -> None:
         with self.log_path.open("ab") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                *(sys.executable, "-c", "from countersign.cli import app; app()", *self.arguments),
-                env={**os.environ, **self.environment},
+                *COUNTERSIGN_COMMAND,
+                *self.arguments,
+                env=self.environment,
                 stdout=log_file,
                 stderr=log_file,
                 start_new_session=True,

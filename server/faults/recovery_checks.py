@@ -4,13 +4,15 @@ import asyncio
 import json
 
 from sqlalchemy import func, select
-from websockets.asyncio.client import connect
+from websockets.asyncio.client import ClientConnection, connect
+from websockets.exceptions import ConnectionClosed
 
 from countersign.core.database import open_session
 from countersign.notifications.models import Notification
+from countersign.realtime.events import EventType
 from faults.client import RetryingClient
 from faults.company import Company
-from faults.installation import Installation
+from faults.installation import Installation, wait_until_ready
 from faults.proxy import LOOPBACK_HOST
 from faults.sign_in import sign_in_by_code
 
@@ -20,9 +22,9 @@ OUTBOX_TIMEOUT_SECONDS = 300
 OUTBOX_POLL_INTERVAL_SECONDS = 2
 
 
-async def wait_until_ready(client: RetryingClient, installation: Installation) -> None:
-    for port in installation.api_processes:
-        await RetryingClient(client.http_client, [port]).send_idempotent(None, "GET", "/health/ready")
+async def wait_for_message(websocket: ClientConnection, message_type: str) -> None:
+    while json.loads(await websocket.recv())["type"] != message_type:
+        pass
 
 
 async def check_events(client: RetryingClient, installation: Installation, company: Company) -> list[str]:
@@ -34,11 +36,13 @@ async def check_events(client: RetryingClient, installation: Installation, compa
                 connect(f"ws://{LOOPBACK_HOST}:{port}/ws", proxy=None) as websocket,
             ):
                 await websocket.send(json.dumps({"token": company.finance.token}))
-                await websocket.recv()
+                await wait_for_message(websocket, "ready")
                 await client.send_idempotent(company.finance, "POST", "/notifications/read", json={})
-                await websocket.recv()
+                await wait_for_message(websocket, EventType.NOTIFICATION_READ)
         except TimeoutError:
             violations.append(f"port {port} sent no event in {EVENT_TIMEOUT_SECONDS} s")
+        except ConnectionClosed as error:
+            violations.append(f"port {port} closed the socket: {error}")
     return violations
 
 
@@ -49,7 +53,8 @@ async def count_unmailed_notifications(database_url: str) -> int:
 
 async def check_outbox(installation: Installation, company: Company) -> list[str]:
     for _ in range(OUTBOX_TIMEOUT_SECONDS // OUTBOX_POLL_INTERVAL_SECONDS):
-        if not (unmailed_count := await count_unmailed_notifications(installation.settings.database_url)):
+        unmailed_count = await count_unmailed_notifications(installation.settings.database_url)
+        if unmailed_count == 0:
             recipients = {message["To"] for message in installation.mailbox}
             return [f"{user.email} got no mail" for user in company.employees if user.email not in recipients]
         await asyncio.sleep(OUTBOX_POLL_INTERVAL_SECONDS)
@@ -59,7 +64,7 @@ async def check_outbox(installation: Installation, company: Company) -> list[str
 async def check_recovery(
     client: RetryingClient, installation: Installation, company: Company
 ) -> dict[str, list[str]]:
-    await wait_until_ready(client, installation)
+    await wait_until_ready(client.http_client, installation)
     event_violations = await check_events(client, installation, company)
     outbox_violations = await check_outbox(installation, company)
     is_signed_in = await sign_in_by_code(client, installation.mailbox, company.sign_in_emails.pop())

@@ -1,5 +1,4 @@
 import asyncio
-from collections import Counter
 from pathlib import Path
 from random import Random
 
@@ -7,15 +6,16 @@ from httpx import AsyncClient
 
 from countersign.core.database import open_session
 from countersign.core.settings import Settings
+from dev.polling import wait_until
+from faults.acknowledgements import Acknowledgements
 from faults.client import RetryingClient
 from faults.company import Company, create_company
 from faults.data_checks import check_data
 from faults.injection import list_faults
-from faults.installation import Installation, run_installation
-from faults.polling import wait_until
-from faults.recovery_checks import check_recovery, wait_until_ready
+from faults.installation import Installation, run_installation, wait_until_ready
+from faults.recovery_checks import check_recovery
 from faults.sign_in import sign_in_by_code
-from faults.workload import Acknowledgements, EmployeeWorkload
+from faults.workload import EmployeeWorkload
 
 SIGN_IN_INTERVAL_SECONDS = 2
 
@@ -30,18 +30,32 @@ async def inject_faults(
     async def wait_for_operations(count: int) -> None:
         await wait_until(lambda: client.operation_count >= count)
 
-    for position, (description, inject_fault) in enumerate(faults, start=1):
-        await wait_for_operations(operation_count * position // (len(faults) + 1))
+    for fault_number, (description, inject_fault) in enumerate(faults, start=1):
+        await wait_for_operations(operation_count * fault_number // (len(faults) + 1))
         print(f"after {client.operation_count:,} operations: {description}", flush=True)
         await inject_fault()
     await wait_for_operations(operation_count)
+
+
+def print_summary(
+    client: RetryingClient, acknowledgements: Acknowledgements, sign_in_results: list[bool]
+) -> None:
+    print(
+        f"{client.operation_count:,} operations: {len(acknowledgements.flow_statuses):,} flows, "
+        f"{len(acknowledgements.leave_statuses):,} leave requests, "
+        f"{len(acknowledgements.file_contents):,} files, {sign_in_results.count(True)} sign-ins\n"
+        f"retried attempts: {dict(client.failed_attempt_counts)}\n"
+        f"decisions whose response was lost after the commit: {client.lost_response_count}\n"
+        f"sign-ins that needed another code: {sign_in_results.count(False)}",
+        flush=True,
+    )
 
 
 async def run_workload(
     client: RetryingClient, installation: Installation, company: Company, *, operation_count: int, seed: int
 ) -> Acknowledgements:
     acknowledgements = Acknowledgements()
-    sign_in_counts: Counter[bool] = Counter()
+    sign_in_results: list[bool] = []
 
     async def repeat_scenarios(workload: EmployeeWorkload) -> None:
         while not injection.done():
@@ -50,7 +64,7 @@ async def run_workload(
     async def repeat_sign_ins() -> None:
         while not injection.done():
             email = company.sign_in_emails.pop()
-            sign_in_counts[await sign_in_by_code(client, installation.mailbox, email)] += 1
+            sign_in_results.append(await sign_in_by_code(client, installation.mailbox, email))
             await asyncio.sleep(SIGN_IN_INTERVAL_SECONDS)
 
     async with asyncio.TaskGroup() as tasks:
@@ -64,15 +78,7 @@ async def run_workload(
                 repeat_scenarios(EmployeeWorkload(client, company, employee, random, acknowledgements))
             )
 
-    print(
-        f"{client.operation_count:,} operations: {len(acknowledgements.flow_statuses):,} flows, "
-        f"{len(acknowledgements.leave_statuses):,} leave requests, "
-        f"{len(acknowledgements.file_contents):,} files, {sign_in_counts[True]} sign-ins\n"
-        f"retried attempts: {dict(client.failed_attempt_counts)}\n"
-        f"decisions whose response was lost after the commit: {client.lost_response_count}\n"
-        f"sign-ins that needed another code: {sign_in_counts[False]}",
-        flush=True,
-    )
+    print_summary(client, acknowledgements, sign_in_results)
     return acknowledgements
 
 
@@ -89,13 +95,12 @@ async def run_fault_test(
         AsyncClient(trust_env=False) as http_client,
     ):
         client = RetryingClient(http_client, installation.api_processes)
-        await wait_until_ready(client, installation)
+        await wait_until_ready(http_client, installation)
         acknowledgements = await run_workload(
             client, installation, company, operation_count=operation_count, seed=seed
         )
         recovery_violations = await check_recovery(client, installation, company)
 
     async with open_session(settings.database_url) as session:
-        return (
-            await check_data(session, acknowledgements, settings.attachment_directory) | recovery_violations
-        )
+        data_violations = await check_data(session, acknowledgements, settings.attachment_directory)
+    return data_violations | recovery_violations

@@ -6,8 +6,8 @@ from email.message import EmailMessage
 
 from countersign.auth.challenges import RESEND_DELAY
 from dev.accounts import PASSWORD
+from dev.polling import wait_until
 from faults.client import RetryingClient
-from faults.polling import wait_until
 
 
 def list_codes(mailbox: list[EmailMessage], email: str) -> list[str]:

@@ -1,11 +1,11 @@
-"""What employees do, and the record of what the server acknowledged."""
+"""The requests of one employee and their approvers."""
 
-from collections import Counter
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date, timedelta
 from random import Random
 from uuid import UUID, uuid4
 
+from faults.acknowledgements import Acknowledgements
 from faults.client import RetryingClient
 from faults.company import Account, Company
 
@@ -19,24 +19,8 @@ DECLINE = {"action": "decline", "comment": "Not this time"}
 
 
 @dataclass
-class Acknowledgements:
-    """What the database must hold, keyed by the id of the flow, leave request or attachment."""
-
-    flow_statuses: dict[UUID, str] = field(default_factory=dict)
-    leave_statuses: dict[UUID, str] = field(default_factory=dict)
-    file_contents: dict[UUID, bytes] = field(default_factory=dict)
-    audit_actions: Counter[tuple[UUID, str]] = field(default_factory=Counter)
-    notification_kinds: Counter[tuple[UUID, str]] = field(default_factory=Counter)
-
-    def record_action(self, target_id: UUID, audit_action: str, notification_kind: str | None = None) -> None:
-        self.audit_actions[target_id, audit_action] += 1
-        if notification_kind:
-            self.notification_kinds[target_id, notification_kind] += 1
-
-
-@dataclass
 class EmployeeWorkload:
-    """Takes one employee's flows and leave requests to a random status, as them and as their approvers."""
+    """Takes each flow or leave request to a random status, and records what the server acknowledged."""
 
     client: RetryingClient
     company: Company
@@ -46,7 +30,8 @@ class EmployeeWorkload:
     next_leave_date: date = FIRST_LEAVE_DATE
 
     async def run_scenario(self) -> None:
-        await self.random.choice([self.run_flow_scenario, self.run_leave_scenario])()
+        run_chosen_scenario = self.random.choice([self.run_flow_scenario, self.run_leave_scenario])
+        await run_chosen_scenario()
         await self.client.send_idempotent(self.employee, "GET", self.random.choice(EMPLOYEE_READ_PATHS))
         await self.client.send_idempotent(self.company.manager, "GET", "/inbox")
 
@@ -98,10 +83,13 @@ class EmployeeWorkload:
         start = self.next_leave_date
         end = start + timedelta(days=self.random.randrange(MAX_LEAVE_DAY_COUNT))
         self.next_leave_date = end + timedelta(days=1)
-        body = {"id": request_id, "leaveTypeId": self.company.leave_type_id, "start": start, "end": end}
-        await self.client.send_idempotent(
-            self.employee, "POST", "/leave/requests", json={key: str(value) for key, value in body.items()}
-        )
+        body = {
+            "id": str(request_id),
+            "leaveTypeId": str(self.company.leave_type_id),
+            "start": start.isoformat(),
+            "end": end.isoformat(),
+        }
+        await self.client.send_idempotent(self.employee, "POST", "/leave/requests", json=body)
         self.acknowledgements.record_action(request_id, "leave.submitted", "leave_submitted")
 
     async def run_leave_scenario(self) -> None:

@@ -6,7 +6,7 @@ from io import BytesIO
 
 from PIL import Image, ImageDraw, ImageFont
 
-INK = "#111c30"
+FOREGROUND_COLOR = "#111c30"
 PAGE_SIZE = (827, 1169)
 PAGE_MARGIN = 90
 
@@ -21,10 +21,14 @@ def draw_document(heading: str, lines: Sequence[str]) -> bytes:
     """Return a one-page PDF."""
     page = Image.new("RGB", PAGE_SIZE, "white")
     canvas = ImageDraw.Draw(page)
-    canvas.text((PAGE_MARGIN, 100), heading, fill=INK, font=ImageFont.load_default(40))
-    canvas.line((PAGE_MARGIN, 170, PAGE_SIZE[0] - PAGE_MARGIN, 170), fill=INK, width=2)
+    canvas.text((PAGE_MARGIN, 100), heading, fill=FOREGROUND_COLOR, font=ImageFont.load_default(40))
+    canvas.line((PAGE_MARGIN, 170, PAGE_SIZE[0] - PAGE_MARGIN, 170), fill=FOREGROUND_COLOR, width=2)
     canvas.multiline_text(
-        (PAGE_MARGIN, 210), "\n".join(lines), fill=INK, font=ImageFont.load_default(24), spacing=20
+        (PAGE_MARGIN, 210),
+        "\n".join(lines),
+        fill=FOREGROUND_COLOR,
+        font=ImageFont.load_default(24),
+        spacing=20,
     )
     return encode_image(page, "PDF")
 
@@ -54,5 +58,5 @@ def draw_signature(name: str) -> bytes:
         points.append(
             (110 + progress * 680 - 38 * math.sin(angle), 200 - height * (1 - math.cos(angle)) * 0.8)
         )
-    ImageDraw.Draw(image).line(points, fill=INK, width=5, joint="curve")
+    ImageDraw.Draw(image).line(points, fill=FOREGROUND_COLOR, width=5, joint="curve")
     return encode_image(image, "PNG")

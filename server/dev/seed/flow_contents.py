@@ -1,4 +1,4 @@
-"""What the sample flows say. Each builder returns the content of one flow that starts on `day`."""
+"""The values and files of the sample flows. `day` is the date on which a flow starts."""
 
 from dataclasses import dataclass, field
 from datetime import date, timedelta
@@ -16,8 +16,8 @@ class FlowContent:
     files: dict[str, tuple[str, bytes]] = field(default_factory=dict)
 
 
-def format_day(day: date, offset: int) -> str:
-    return (day + timedelta(days=offset)).isoformat()
+def format_day(day: date, day_offset: int) -> str:
+    return (day + timedelta(days=day_offset)).isoformat()
 
 
 def build_expense_claim(day: date, purpose: str, amounts: dict[str, str], receipt: str = "") -> FlowContent:

@@ -1,6 +1,6 @@
-"""Who started which sample flow, when, and what became of it."""
+"""The initiator, age, content and decisions of each sample flow."""
 
-from dataclasses import dataclass
+from dataclasses import KW_ONLY, dataclass
 from datetime import date, timedelta
 
 from dev.seed.flow_contents import (
@@ -14,17 +14,17 @@ from dev.seed.flow_contents import (
     build_travel_request,
 )
 
-ALL_STEPS = 20
-
 
 @dataclass(frozen=True)
 class FlowSample:
     initiator_key: str
     age: timedelta
     content: FlowContent
-    approval_count: int = ALL_STEPS
+    _: KW_ONLY
+    # None approves every step.
+    approval_count: int | None = None
     approval_comment: str | None = None
-    # What follows the approvals. With none of these, the flow stays as they leave it.
+    # The last action, after the approvals. Without one, the next step stays pending.
     decline_comment: str | None = None
     reassignee_key: str | None = None
     is_cancelled: bool = False
@@ -70,13 +70,14 @@ ROUTINE_COURSES = (
 
 
 def build_routine_content(index: int, day: date) -> FlowContent:
-    round_index, turn = divmod(index, 5)
-    if turn == 1:
-        return build_travel_request(day, *ROUTINE_TRIPS[round_index % len(ROUTINE_TRIPS)])
-    if turn == 3 and round_index % 2:
-        return build_training_request(day, *ROUTINE_COURSES[round_index % len(ROUTINE_COURSES)])
-    if turn == 3:
-        return build_purchase_order(day, *ROUTINE_ORDERS[round_index % len(ROUTINE_ORDERS)])
+    """Of every five flows, one is a trip, one is a course or an order, and three are claims."""
+    cycle_index, remainder = divmod(index, 5)
+    if remainder == 1:
+        return build_travel_request(day, *ROUTINE_TRIPS[cycle_index % len(ROUTINE_TRIPS)])
+    if remainder == 3 and cycle_index % 2:
+        return build_training_request(day, *ROUTINE_COURSES[cycle_index % len(ROUTINE_COURSES)])
+    if remainder == 3:
+        return build_purchase_order(day, *ROUTINE_ORDERS[cycle_index % len(ROUTINE_ORDERS)])
     return build_expense_claim(day, *ROUTINE_CLAIMS[index % len(ROUTINE_CLAIMS)])
 
 
@@ -96,20 +97,24 @@ def list_finished_samples(today: date) -> list[FlowSample]:
     dinner = build_expense_claim(day, "Conference dinner", {"Dinner": "142.00", "Drinks": "68.00"})
     return [
         FlowSample(
-            "employee", timedelta(days=12), dinner, 1, decline_comment="Please attach the itemized receipt."
+            "employee",
+            timedelta(days=12),
+            dinner,
+            approval_count=1,
+            decline_comment="Please attach the itemized receipt.",
         ),
         FlowSample(
             "colleague",
             timedelta(days=11),
             build_equipment_request("Second 32-inch screen", "Screen", "For comparing layouts side by side."),
-            0,
+            approval_count=0,
             decline_comment="There is a spare one in the studio. Please take that.",
         ),
         FlowSample(
             "employee",
             timedelta(days=10),
             build_travel_request(day, "Dublin client review", "Flight", "460.00"),
-            0,
+            approval_count=0,
             is_cancelled=True,
         ),
         FlowSample(
@@ -139,19 +144,26 @@ def list_open_samples(today: date) -> list[FlowSample]:
     laptop = build_equipment_request("Replacement laptop", "Laptop", "The battery lasts under an hour.")
     parking = build_expense_claim(day, "Parking at the client’s office", {"Parking": "14.00"})
     return [
-        FlowSample("manager", timedelta(days=5), lisbon, 1),
-        FlowSample("analyst", timedelta(days=4, hours=3), parking, 1, reassignee_key="accountant"),
-        FlowSample("employee", timedelta(days=4), laptop, 1, approval_comment="Agreed in advance."),
-        FlowSample("employee", timedelta(days=3, hours=2), workshop, 0),
+        FlowSample("manager", timedelta(days=5), lisbon, approval_count=1),
         FlowSample(
-            "colleague", timedelta(days=2), build_expense_claim(day, *ROUTINE_CLAIMS[4], "Receipt"), 1
+            "analyst", timedelta(days=4, hours=3), parking, approval_count=1, reassignee_key="accountant"
         ),
-        FlowSample("manager", timedelta(days=1), desks, 0),
+        FlowSample(
+            "employee", timedelta(days=4), laptop, approval_count=1, approval_comment="Agreed in advance."
+        ),
+        FlowSample("employee", timedelta(days=3, hours=2), workshop, approval_count=0),
+        FlowSample(
+            "colleague",
+            timedelta(days=2),
+            build_expense_claim(day, *ROUTINE_CLAIMS[4], "Receipt"),
+            approval_count=1,
+        ),
+        FlowSample("manager", timedelta(days=1), desks, approval_count=0),
         FlowSample(
             "employee", timedelta(hours=20), build_training_request(day, *ROUTINE_COURSES[0]), is_draft=True
         ),
-        FlowSample("designer", timedelta(hours=2), software, 0),
-        FlowSample("employee", timedelta(minutes=10), cleaning, 0),
+        FlowSample("designer", timedelta(hours=2), software, approval_count=0),
+        FlowSample("employee", timedelta(minutes=10), cleaning, approval_count=0),
     ]
 
 

@@ -1,11 +1,10 @@
-"""Plays the sample flows through the domain functions, with the clock set to each one's time."""
+"""Creates the sample flows through the domain functions, with the clock set to each one's time."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from io import BytesIO
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import time_machine
-from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
@@ -16,20 +15,19 @@ from countersign.core.clock import get_now, get_today
 from countersign.delegations.resolution import load_approver_resolver
 from countersign.flows.decisions import cancel_own_flow, decide_step
 from countersign.flows.drafts import save_draft
-from countersign.flows.models import Flow, StepStatus
+from countersign.flows.models import Flow, FlowStep, StepStatus
 from countersign.flows.reassignment import reassign_as_approver
 from countersign.flows.schemas import StepAction
 from countersign.flows.submission import submit_draft
 from countersign.flows.transitions import find_step
 from countersign.forms.models import Form
 from countersign.forms.queries import get_form_with_version, list_organization_forms
-from countersign.notifications.models import Notification
+from countersign.users.models import User
 from dev.seed.company import Company
 from dev.seed.files import draw_signature
 from dev.seed.flow_samples import FlowSample, list_flow_samples
 
 DECISION_DELAY = timedelta(hours=23, minutes=17)
-UNREAD_PERIOD = timedelta(days=1)
 
 
 async def seed_flows(session: AsyncSession, company: Company) -> None:
@@ -44,8 +42,7 @@ async def seed_flows(session: AsyncSession, company: Company) -> None:
             if not sample.is_draft:
                 resolver = await load_approver_resolver(session, company.organization)
                 await submit_draft(session, company.users[sample.initiator_key], flow.id, resolver)
-                await play_decisions(session, company, sample, flow, clock)
-    await mark_notifications_read(session, created_before=now - UNREAD_PERIOD)
+                await apply_decisions(session, company, sample, flow, clock)
 
 
 async def create_sample_draft(
@@ -75,41 +72,45 @@ async def create_sample_draft(
     return flow
 
 
-async def play_decisions(
+async def apply_decisions(
     session: AsyncSession, company: Company, sample: FlowSample, flow: Flow, clock: time_machine.Traveller
 ) -> None:
-    users_by_id = {user.id: user for user in company.users.values()}
+    """Approve up to sample.approval_count steps, then apply the sample's last action to the next one."""
     approval_count = 0
-    while (step := find_step(flow, StepStatus.PENDING)) and step.assignee_id:
-        approver = users_by_id[step.assignee_id]
-        ids: dict[str, UUID] = {"flow_id": flow.id, "step_id": step.id}
+    while step := find_step(flow, StepStatus.PENDING):
         clock.shift(DECISION_DELAY)
-        resolver = await load_approver_resolver(session, company.organization)
-        if approval_count < sample.approval_count:
-            comment = sample.approval_comment if approval_count == 0 else None
-            await decide_step(session, approver, resolver, **ids, action=StepAction.APPROVE, comment=comment)
-            approval_count += 1
-            continue
-        if sample.decline_comment:
-            await decide_step(
-                session, approver, resolver, **ids, action=StepAction.DECLINE, comment=sample.decline_comment
-            )
-        elif sample.reassignee_key:
-            colleague_id = company.users[sample.reassignee_key].id
-            await reassign_as_approver(
-                session,
-                approver,
-                resolver,
-                **ids,
-                approver_id=colleague_id,
-                comment="Could you check this one?",
-            )
-        elif sample.is_cancelled:
-            await cancel_own_flow(session, company.users[sample.initiator_key], flow.id)
-        return
+        if approval_count == sample.approval_count:
+            await apply_last_action(session, company, sample, step)
+            return
+        comment = sample.approval_comment if approval_count == 0 else None
+        await decide_as_assignee(session, company, step, StepAction.APPROVE, comment)
+        approval_count += 1
 
 
-async def mark_notifications_read(session: AsyncSession, *, created_before: datetime) -> None:
-    await session.execute(
-        update(Notification).where(Notification.created_at < created_before).values(is_read=True)
+async def apply_last_action(
+    session: AsyncSession, company: Company, sample: FlowSample, step: FlowStep
+) -> None:
+    if sample.decline_comment:
+        await decide_as_assignee(session, company, step, StepAction.DECLINE, sample.decline_comment)
+    elif sample.reassignee_key:
+        await reassign_as_approver(
+            session,
+            await session.get_one(User, step.assignee_id),
+            await load_approver_resolver(session, company.organization),
+            flow_id=step.flow_id,
+            step_id=step.id,
+            approver_id=company.users[sample.reassignee_key].id,
+            comment="Could you check this one?",
+        )
+    elif sample.is_cancelled:
+        await cancel_own_flow(session, company.users[sample.initiator_key], step.flow_id)
+
+
+async def decide_as_assignee(
+    session: AsyncSession, company: Company, step: FlowStep, action: StepAction, comment: str | None
+) -> None:
+    assignee = await session.get_one(User, step.assignee_id)
+    resolver = await load_approver_resolver(session, company.organization)
+    await decide_step(
+        session, assignee, resolver, flow_id=step.flow_id, step_id=step.id, action=action, comment=comment
     )

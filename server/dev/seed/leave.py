@@ -1,4 +1,4 @@
-"""Plays the sample leave through the domain functions, with the clock set to each request's time."""
+"""Creates the sample leave through the domain functions, with the clock set to each request's time."""
 
 from contextlib import suppress
 from datetime import timedelta
@@ -19,7 +19,6 @@ from countersign.leave.schemas import LeaveAction, LeaveDecision, LeaveSubmissio
 from countersign.leave.submission import submit_leave_request
 from countersign.users.models import User
 from dev.seed.company import Company
-from dev.seed.flows import UNREAD_PERIOD, mark_notifications_read
 from dev.seed.leave_samples import LEAVE_SAMPLES, LEAVE_TYPES, SICK, LeaveSample, list_holidays
 
 NOTICE_PERIOD = timedelta(days=12)
@@ -32,13 +31,12 @@ async def seed_leave(session: AsyncSession, company: Company) -> None:
     years = range(current_year - 1, current_year + 2)
     leave_types = await create_leave_types(session, company, years)
     await add_holidays(
-        session, company.users["admin"], [item for year in years for item in list_holidays(year)]
+        session, company.users["admin"], [holiday for year in years for holiday in list_holidays(year)]
     )
     for sample in LEAVE_SAMPLES:
         # The dates are relative to today, so a short sample can fall on holidays only.
         with suppress(NoWorkingDaysError):
-            await play_sample(session, company, sample, leave_types[sample.type_name])
-    await mark_notifications_read(session, created_before=get_now() - UNREAD_PERIOD)
+            await create_sample_request(session, company, sample, leave_types[sample.type_name])
 
 
 async def create_leave_types(session: AsyncSession, company: Company, years: range) -> dict[str, LeaveType]:
@@ -68,6 +66,7 @@ async def create_leave_types(session: AsyncSession, company: Company, years: ran
 
 
 def get_sample_age(sample: LeaveSample, time_until_start: timedelta) -> timedelta:
+    """Return how long ago the request was submitted."""
     if sample.status is LeaveStatus.PENDING:
         return PENDING_AGE_PER_WEEK * sample.week_offset
     if sample.type_name == SICK:
@@ -75,7 +74,7 @@ def get_sample_age(sample: LeaveSample, time_until_start: timedelta) -> timedelt
     return NOTICE_PERIOD - min(time_until_start, timedelta(0))
 
 
-async def play_sample(
+async def create_sample_request(
     session: AsyncSession, company: Company, sample: LeaveSample, leave_type: LeaveType
 ) -> None:
     today = get_today(company.organization.time_zone)

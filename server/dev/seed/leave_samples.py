@@ -1,5 +1,5 @@
 from calendar import FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY
-from dataclasses import dataclass
+from dataclasses import KW_ONLY, dataclass
 from datetime import date, timedelta
 
 from countersign.leave.models import LeaveStatus
@@ -22,6 +22,7 @@ class LeaveSample:
     weekday: int
     calendar_day_count: int
     reason: str
+    _: KW_ONLY
     status: LeaveStatus = LeaveStatus.APPROVED
     comment: str | None = None
     half_day: bool = False
@@ -40,31 +41,40 @@ LEAVE_SAMPLES = [
         FRIDAY,
         1,
         "Moving flat",
-        LeaveStatus.DECLINED,
-        "We present to Harlow that afternoon. Any other day works.",
+        status=LeaveStatus.DECLINED,
+        comment="We present to Harlow that afternoon. Any other day works.",
         half_day=True,
     ),
     LeaveSample("employee", SICK, -5, TUESDAY, 1, "Migraine"),
     LeaveSample("employee", ANNUAL, -1, THURSDAY, 1, "Dentist", half_day=True),
     LeaveSample("employee", ANNUAL, 2, MONDAY, 3, "My sister's wedding"),
-    LeaveSample("employee", ANNUAL, 6, WEDNESDAY, 3, "Long weekend in Porto", LeaveStatus.PENDING),
+    LeaveSample("employee", ANNUAL, 6, WEDNESDAY, 3, "Long weekend in Porto", status=LeaveStatus.PENDING),
     LeaveSample("colleague", STUDY, -7, WEDNESDAY, 2, "Project management exam"),
     LeaveSample("colleague", ANNUAL, 0, MONDAY, 2, "Family visit"),
-    LeaveSample("colleague", ANNUAL, 1, THURSDAY, 6, "Visiting my parents in Malmö", LeaveStatus.PENDING),
+    LeaveSample(
+        "colleague", ANNUAL, 1, THURSDAY, 6, "Visiting my parents in Malmö", status=LeaveStatus.PENDING
+    ),
     LeaveSample("designer", ANNUAL, -6, MONDAY, 12, "Trip to Hanoi"),
     LeaveSample("designer", ANNUAL, 0, WEDNESDAY, 3, ""),
     LeaveSample("designer", VOLUNTEERING, 1, FRIDAY, 1, "Careers day at my old school"),
     LeaveSample("analyst", SICK, -2, WEDNESDAY, 2, "Flu"),
     LeaveSample("analyst", ANNUAL, 0, FRIDAY, 4, "Long weekend"),
     LeaveSample("consultant", ANNUAL, 3, MONDAY, 5, "Skiing"),
-    LeaveSample("consultant", ANNUAL, 5, FRIDAY, 1, "Concert", LeaveStatus.CANCELLED),
+    LeaveSample("consultant", ANNUAL, 5, FRIDAY, 1, "Concert", status=LeaveStatus.CANCELLED),
     LeaveSample("manager", ANNUAL, -9, WEDNESDAY, 3, "School holidays"),
     LeaveSample("manager", ANNUAL, 7, MONDAY, 5, "Family holiday", delegate_key="operations"),
     LeaveSample(
-        "finance", ANNUAL, 4, THURSDAY, 2, "Visiting family", LeaveStatus.PENDING, delegate_key="director"
+        "finance",
+        ANNUAL,
+        4,
+        THURSDAY,
+        2,
+        "Visiting family",
+        status=LeaveStatus.PENDING,
+        delegate_key="director",
     ),
     LeaveSample("accountant", STUDY, 1, MONDAY, 3, "Tax exam"),
-    LeaveSample("payroll", ANNUAL, 3, TUESDAY, 4, "City break", LeaveStatus.PENDING),
+    LeaveSample("payroll", ANNUAL, 3, TUESDAY, 4, "City break", status=LeaveStatus.PENDING),
     LeaveSample("operations", ANNUAL, 2, MONDAY, 5, "Sailing", delegate_key="manager"),
     LeaveSample("technician", ANNUAL, 4, MONDAY, 12, "Về quê thăm gia đình"),
     LeaveSample("director", ANNUAL, -4, THURSDAY, 2, ""),

@@ -1,7 +1,7 @@
 import asyncio
 from collections.abc import Callable
 
-POLL_INTERVAL_SECONDS = 0.1
+POLL_INTERVAL_SECONDS = 0.05
 
 
 async def wait_until(condition: Callable[[], object]) -> None:
