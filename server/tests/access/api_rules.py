@@ -18,7 +18,7 @@ SESSIONS = (*USERS, Role.TEMPORARY_PASSWORD)
 VIEWERS_403 = dict.fromkeys(FLOW_VIEWERS, 403)
 LEAVE_VIEWERS_403 = dict.fromkeys(LEAVE_VIEWERS, 403)
 # The body names a user or a leave type that does not exist in the caller's organization.
-OUTSIDER_422 = {Role.OTHER_ORGANIZATION: 422}
+OTHER_ORGANIZATION_422 = {Role.OTHER_ORGANIZATION: 422}
 
 DEVICE = {"label": "Pixel 9", "platform": "android"}
 DRAFT = {"formId": "$form", "formVersion": 1, "values": EXPENSE_VALUES}
@@ -69,7 +69,7 @@ ACCOUNT_RULES = [
     Rule("GET /notifications/unread-count", USERS),
     Rule("POST /notifications/read", USERS, {"ids": ["$new_id"]}),
     Rule("GET /delegations", USERS),
-    Rule("POST /delegations", MEMBERS, DELEGATION, refusals=OUTSIDER_422),
+    Rule("POST /delegations", MEMBERS, DELEGATION, refusals=OTHER_ORGANIZATION_422),
     Rule("DELETE /delegations/$delegation", OWNER),
 ]
 
@@ -103,7 +103,7 @@ FLOW_RULES = [
         "POST /flows/$flow/steps/$step/reassign",
         (Role.APPROVER,),
         REASSIGNMENT,
-        refusals=VIEWERS_403 | OUTSIDER_422,
+        refusals=VIEWERS_403 | OTHER_ORGANIZATION_422,
     ),
 ]
 
@@ -126,7 +126,7 @@ LEAVE_RULES = [
     Rule("GET /holidays?year=2027", USERS),
     Rule("GET /leave/calendar?start=2027-06-01&end=2027-06-30", USERS),
     Rule("GET /leave/delegate-offer", USERS),
-    Rule("POST /leave/preview", MEMBERS, PERIOD, refusals=OUTSIDER_422),
+    Rule("POST /leave/preview", MEMBERS, PERIOD, refusals=OTHER_ORGANIZATION_422),
     Rule("GET /leave/requests?searchText=annual&cursor=", USERS),
     Rule("GET /leave/requests?scope=team", USERS),
     # The owner repeats the submission.

@@ -5,7 +5,8 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev.settings import DevSettings
-from tests.access.dataset import create_dataset, roll_back_changes
+from tests.access.changes import roll_back_changes
+from tests.access.dataset import create_dataset
 from tests.access.requests import DatasetClient
 
 

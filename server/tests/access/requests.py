@@ -2,7 +2,11 @@ import json
 from dataclasses import dataclass, field
 from string import Template
 
-from tests.access.dataset import Role, restrict_user, roll_back_changes, start_delegations
+from httpx import AsyncClient
+from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker
+
+from tests.access.changes import restrict_user, roll_back_changes, start_delegations
+from tests.access.dataset import Dataset, Role
 from tests.factories import get_auth_headers
 from tests.workspace.browser import CSRF_TOKEN, WorkspaceBrowser
 
@@ -28,6 +32,10 @@ class Rule:
     def url(self):
         return self.route.partition(" ")[2]
 
+    @property
+    def is_workspace_page(self):
+        return self.url.startswith("/admin")
+
     def __str__(self):
         return f"{self.route} (delegated)" if self.is_delegated else self.route
 
@@ -39,7 +47,7 @@ def substitute_values(text, dataset):
 def build_request_options(rule, dataset, user):
     content = substitute_values(json.dumps(rule.body), dataset)
     files = {"file": rule.file} if rule.file else None
-    if rule.url.startswith("/admin"):
+    if rule.is_workspace_page:
         data = {"csrf_token": CSRF_TOKEN, **(json.loads(content) or {})}
         return {"data": data, "files": files} if rule.method == "POST" else {}
     headers = get_auth_headers(user) if user else {}
@@ -53,7 +61,7 @@ def build_request_options(rule, dataset, user):
 async def send_rule_request(client, rule, dataset, user):
     """Send the request with the token or the workspace cookie of user, or with neither if user is None."""
     client.cookies.clear()
-    if user and rule.url.startswith("/admin"):
+    if user and rule.is_workspace_page:
         WorkspaceBrowser(client).use_session_of(user)
     url = substitute_values(rule.url, dataset)
     return await client.request(rule.method, url, **build_request_options(rule, dataset, user))
@@ -63,10 +71,10 @@ async def send_rule_request(client, rule, dataset, user):
 class DatasetClient:
     """Sends each request to the unchanged dataset."""
 
-    client: object
-    dataset: object
-    connection: object
-    session_factory: object
+    client: AsyncClient
+    dataset: Dataset
+    connection: AsyncConnection
+    session_factory: async_sessionmaker
 
     async def send(self, rule, role=None):
         """role defaults to the first one that rule allows."""

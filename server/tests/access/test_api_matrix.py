@@ -41,8 +41,8 @@ async def test_public_route_answers_every_role_alike(dataset_client, rule, expec
 
 
 @pytest.mark.parametrize("rule", LIST_RULES, ids=str)
-async def test_list_names_no_hidden_object(dataset_client, dataset, rule):
-    texts = {role: (await dataset_client.send(rule, role)).text for role in USERS}
+async def test_list_contains_no_id_of_a_hidden_object(dataset_client, dataset, rule):
+    texts = {role: (await dataset_client.send(rule, role)).raise_for_status().text for role in USERS}
 
     assert not [
         (role, name)

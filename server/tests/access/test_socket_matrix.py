@@ -6,7 +6,8 @@ import pytest
 
 from countersign.realtime.events import EventType, publish_event
 from tests.access.api_rules import DECISION, DELEGATION, FLOW_VIEWERS, LEAVE_VIEWERS, MEMBERS, OWNER
-from tests.access.dataset import Role, create_dataset, restrict_user, start_delegations
+from tests.access.changes import restrict_user, start_delegations
+from tests.access.dataset import Role, create_dataset
 from tests.access.requests import Rule, send_rule_request
 from tests.access.workspace_rules import ORGANIZATION, OWN_ADMINISTRATOR
 from tests.factories import get_token
@@ -46,14 +47,14 @@ async def committed_dataset(real_commits, session, client, password_hash):
 
 
 async def receive_pending_events(session, users, websockets):
-    """Return (event type, role) pairs. Events arrive in commit order, so a last one ends each stream."""
-    last_id = uuid4()
+    """Return (event type, role) pairs. Events arrive in commit order, so a sentinel ends each stream."""
+    sentinel_id = uuid4()
     user_ids = [user.id for user in users.values()]
-    await publish_event(session, EventType.FLOW_CHANGED, resource_id=last_id, recipient_ids=user_ids)
+    await publish_event(session, EventType.FLOW_CHANGED, resource_id=sentinel_id, recipient_ids=user_ids)
     await session.commit()
     events = set()
     for role, websocket in websockets.items():
-        while (message := await receive_message(websocket))["id"] != str(last_id):
+        while (message := await receive_message(websocket))["id"] != str(sentinel_id):
             events.add((message["type"], role))
     return events
 

@@ -37,8 +37,9 @@ async def test_sign_in_page_enters_the_workspace_for_no_role(dataset_client, rul
 
 
 @pytest.mark.parametrize("rule", LIST_RULES, ids=str)
-async def test_page_names_nothing_of_another_organization(dataset_client, dataset, rule):
-    text = (await dataset_client.send(rule, Role.OTHER_ORGANIZATION)).text
+async def test_page_contains_nothing_of_another_organization(dataset_client, dataset, rule):
+    text = (await dataset_client.send(rule, Role.OTHER_ORGANIZATION)).raise_for_status().text
 
     hidden_texts = [value for name, value in dataset.values.items() if f"${name}" not in rule.url]
-    assert not [hidden_text for hidden_text in [*hidden_texts, "Alder"] if hidden_text in text]
+    hidden_texts.append(dataset.users[Role.OWNER].organization.name)
+    assert not [hidden_text for hidden_text in hidden_texts if hidden_text in text]

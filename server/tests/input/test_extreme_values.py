@@ -1,8 +1,8 @@
 """Each valid request of the access matrix, with one of its values replaced by an extreme one."""
 
+import json
 from base64 import urlsafe_b64encode
 from dataclasses import replace
-from functools import reduce
 from math import inf, nan
 from urllib.parse import parse_qsl, urlencode
 from uuid import UUID
@@ -27,7 +27,7 @@ TEXTS = [
     "{0}%'\r\n",
     "é" * 3_000,
 ]
-DEEP_LIST = reduce(lambda inner_list, _: [inner_list], range(300), [])
+DEEP_LIST = json.loads("[" * 301 + "]" * 301)
 JSON_VALUES = [*TEXTS, "\ud800", None, nan, inf, 10**400, DEEP_LIST, {"\0": "\ud800"}]
 CURSORS = [
     urlsafe_b64encode(f'["{sort_key}", "{UUID(int=0)}"]'.encode()).decode()
@@ -52,21 +52,24 @@ def replace_each_value(value, replacements):
             yield [new_item, *value[1:]]
 
 
-def list_variants(rule):
-    is_json = not rule.url.startswith("/admin") and not rule.file
+def list_body_variants(rule):
+    is_form = rule.is_workspace_page or rule.file
+    bodies = replace_each_value(rule.body, TEXTS if is_form else JSON_VALUES)
+    return [replace(rule, body=body) for body in bodies]
+
+
+def list_query_variants(rule):
     route, _, query = rule.route.partition("?")
     parameters = dict(parse_qsl(query, keep_blank_values=True))
-    query_values = TEXTS + CURSORS if "cursor" in parameters else TEXTS
+    replacements = TEXTS + CURSORS if "cursor" in parameters else TEXTS
     return [
-        *(
-            replace(rule, body=body)
-            for body in replace_each_value(rule.body, JSON_VALUES if is_json else TEXTS)
-        ),
-        *(
-            replace(rule, route=f"{route}?{urlencode(new_parameters, safe='$')}")
-            for new_parameters in replace_each_value(parameters, query_values)
-        ),
+        replace(rule, route=f"{route}?{urlencode(new_parameters, safe='$')}")
+        for new_parameters in replace_each_value(parameters, replacements)
     ]
+
+
+def list_variants(rule):
+    return list_body_variants(rule) + list_query_variants(rule)
 
 
 def select_rules_with_input(rules):

@@ -6,7 +6,8 @@ from hypothesis import settings as hypothesis_settings
 from requests import Request
 from schemathesis import GenerationMode
 
-from tests.access.dataset import Role, roll_back_changes
+from tests.access.changes import roll_back_changes
+from tests.access.dataset import Role
 from tests.factories import get_auth_headers
 from tests.input.schema import SCHEMA, assert_valid_response
 
@@ -52,9 +53,8 @@ def generate_cases(operation, mode):
 def use_existing_ids(case, dataset):
     for parameters in (case.path_parameters, case.body):
         if isinstance(parameters, dict):
-            parameters |= {
-                key: dataset.values[DATASET_NAMES[key]] for key in parameters.keys() & DATASET_NAMES
-            }
+            for key in parameters.keys() & DATASET_NAMES:
+                parameters[key] = dataset.values[DATASET_NAMES[key]]
 
 
 async def send_case(dataset_client, case, user):
@@ -74,7 +74,8 @@ async def test_response_to_a_generated_request_matches_the_schema(dataset_client
     has_input = operation.body or operation.query
     modes = list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
     role = Role.APPROVER if "/steps/" in operation.path else Role.OWNER
+    cases = [case for mode in modes for case in generate_cases(operation, mode)]
 
-    for case in (case for mode in modes for case in generate_cases(operation, mode)):
+    for case in cases:
         use_existing_ids(case, dataset)
         await assert_valid_response(await send_case(dataset_client, case, dataset.users[role]))

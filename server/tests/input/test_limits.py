@@ -1,6 +1,6 @@
 """Limits at and past their bound, through the routes. Files, bodies and pages have tests of their own."""
 
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from uuid import uuid4
 
 import pytest
@@ -18,20 +18,33 @@ FIELDS = [
     ),
     {**EXPENSE_FIELDS[2], "required": False},
 ]
-# The key, the value at the bound, the value past it, and its error code.
-VALUE_LIMITS = [
-    ("text", "é" * 500, "é" * 501, "too_long"),
-    ("longtext", "é" * 10_000, "é" * 10_001, "too_long"),
-    ("number", "9" * 15, "9" * 16, "too_many_digits"),
-    ("number", "0." + "9" * 6, "0." + "9" * 7, "too_many_decimals"),
-    ("expenses", [{"amount": "9" * 15}] * 500, [{"amount": "1"}] * 501, "too_many_rows"),
-]
-VALUE_LIMIT_IDS = [f"{key} {code}" for key, _, _, code in VALUE_LIMITS]
-COMMENT_RULES = [
-    (rule, key) for rule in API_RULES for key in ("comment", "reason") if (rule.body or {}).get(key)
-]
 NEW_LEAVE = {**PERIOD, "id": "$new_id", "start": "2027-07-05", "end": "2027-07-05"}
-COMMENT_RULES.append((Rule("POST /leave/requests", OWNER, NEW_LEAVE), "reason"))
+# Each request with a comment or a reason, and the key of that text.
+COMMENT_RULES = [
+    *((rule, key) for rule in API_RULES for key in ("comment", "reason") if rule.body and rule.body.get(key)),
+    (Rule("POST /leave/requests", OWNER, NEW_LEAVE), "reason"),
+]
+MEGABYTE = 1024 * 1024
+
+
+@dataclass(frozen=True)
+class ValueLimit:
+    key: str
+    accepted_value: object
+    refused_value: object
+    error_code: str
+
+    def __str__(self):
+        return f"{self.key} {self.error_code}"
+
+
+VALUE_LIMITS = [
+    ValueLimit("text", "é" * 500, "é" * 501, "too_long"),
+    ValueLimit("longtext", "é" * 10_000, "é" * 10_001, "too_long"),
+    ValueLimit("number", "9" * 15, "9" * 16, "too_many_digits"),
+    ValueLimit("number", "0." + "9" * 6, "0." + "9" * 7, "too_many_decimals"),
+    ValueLimit("expenses", [{"amount": "9" * 15}] * 500, [{"amount": "1"}] * 501, "too_many_rows"),
+]
 
 
 @pytest.fixture
@@ -50,18 +63,18 @@ async def submit_values(dataset_client, dataset):
     return submit
 
 
-@pytest.mark.parametrize("limit", VALUE_LIMITS, ids=VALUE_LIMIT_IDS)
+@pytest.mark.parametrize("limit", VALUE_LIMITS, ids=str)
 async def test_value_at_its_limit_is_stored(submit_values, limit):
-    key, value, _, _ = limit
+    response = await submit_values({limit.key: limit.accepted_value})
 
-    assert (await submit_values({key: value})).json()["values"] == {key: value}
+    assert response.json()["values"] == {limit.key: limit.accepted_value}
 
 
-@pytest.mark.parametrize("limit", VALUE_LIMITS, ids=VALUE_LIMIT_IDS)
+@pytest.mark.parametrize("limit", VALUE_LIMITS, ids=str)
 async def test_value_past_its_limit_is_refused(submit_values, limit):
-    key, _, value, expected_code = limit
+    response = await submit_values({limit.key: limit.refused_value})
 
-    assert (await submit_values({key: value})).json()["fields"] == {key: expected_code}
+    assert response.json()["fields"] == {limit.key: limit.error_code}
 
 
 @pytest.mark.parametrize(("rule", "key"), COMMENT_RULES, ids=str)
@@ -81,21 +94,31 @@ async def test_leave_spans_at_most_366_days(dataset_client, end, expected_code):
     assert (await dataset_client.send(rule)).json().get("code") == expected_code
 
 
-def build_holiday_csv(*, row_count, size_bytes=0):
-    """Lines of spaces pad the file to size_bytes without adding a row."""
-    content = b"Date,Name\n" + b"2027-05-01,Day\n" * row_count
+def build_holiday_csv(row_count):
+    return b"Date,Name\n" + b"2027-05-01,Day\n" * row_count
+
+
+def pad_csv(content, size_bytes):
+    """Append lines of spaces, which add no row."""
     padding_line = b" " * 999 + b"\n"
-    return (content + padding_line * (size_bytes // len(padding_line) + 1))[: max(size_bytes, len(content))]
+    line_count, remainder = divmod(size_bytes - len(content), len(padding_line))
+    return content + padding_line * line_count + b" " * remainder
 
 
-@pytest.mark.parametrize(
-    ("row_count", "size_bytes", "expected_status"),
-    [(50_000, 0, 303), (50_001, 0, 422), (1, 20 * 2**20, 303), (1, 20 * 2**20 + 1, 422)],
-)
-async def test_import_has_at_most_50000_rows_and_20_megabytes(
-    dataset_client, row_count, size_bytes, expected_status
-):
-    file = ("holidays.csv", build_holiday_csv(row_count=row_count, size_bytes=size_bytes))
-    rule = Rule("POST /admin/imports/holidays", (Role.ADMINISTRATOR,), {"year": "2027"}, file=file)
+def build_import_rule(content):
+    file = ("holidays.csv", content)
+    return Rule("POST /admin/imports/holidays", (Role.ADMINISTRATOR,), {"year": "2027"}, file=file)
 
-    assert (await dataset_client.send(rule)).status_code == expected_status
+
+@pytest.mark.parametrize(("row_count", "expected_status"), [(50_000, 303), (50_001, 422)])
+async def test_import_has_at_most_50000_rows(dataset_client, row_count, expected_status):
+    response = await dataset_client.send(build_import_rule(build_holiday_csv(row_count)))
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("size_bytes", "expected_status"), [(20 * MEGABYTE, 303), (20 * MEGABYTE + 1, 422)])
+async def test_import_has_at_most_20_megabytes(dataset_client, size_bytes, expected_status):
+    response = await dataset_client.send(build_import_rule(pad_csv(build_holiday_csv(1), size_bytes)))
+
+    assert response.status_code == expected_status
