@@ -38,6 +38,12 @@ async def test_revoked_device_is_signed_out(browser, client, employee):
     assert (await client.get("/me", headers=get_auth_headers(employee))).json()["code"] == "device_revoked"
 
 
+async def test_revocation_is_in_the_audit_log_of_the_owner(browser, employee):
+    await browser.post(f"/people/{employee.id}/devices/{get_default_device_id(employee)}/revoke")
+
+    assert "Device revoked" in get_text(await browser.get("/records/audit", target=employee.id))
+
+
 async def test_sessions_stay_ended_after_reactivation(browser, client, session, employee):
     await deactivate_user(browser, employee)
     await browser.post(f"/people/{employee.id}/reactivate")

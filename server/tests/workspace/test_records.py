@@ -74,6 +74,12 @@ async def test_audit_log_has_no_entry_of_another_organization(browser, session):
     assert "No entries" in get_text(await browser.get("/records/audit", until=""))
 
 
+async def test_filtered_audit_log_names_its_subject(browser, session, manager):
+    form = await create_published_form(session, manager)
+
+    assert f"Only entries about {form.name}." in get_text(await browser.get("/records/audit", target=form.id))
+
+
 async def test_audit_log_can_start_at_a_date(browser, session, manager):
     await create_published_form(session, manager)
 

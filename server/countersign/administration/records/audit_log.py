@@ -1,26 +1,24 @@
-"""Audit entries in words: actions become titles, and ids become names."""
+"""Pages of audit entries, with the names of the objects that they refer to."""
 
-import re
-from collections.abc import Iterator, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import InstanceOf
-from pydantic.alias_generators import to_snake
 from sqlalchemy import func, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from countersign.administration.records.audit_wording import UUID_PATTERN, describe_action, describe_details
 from countersign.audit.models import AuditEntry
 from countersign.core.pagination import TIME_CURSOR, Page, PageParameters, build_page, decode_cursor
+from countersign.devices.models import Device
 from countersign.flows.models import Flow
 from countersign.forms.models import Form
 from countersign.leave.models import LeaveRequest, LeaveType
 from countersign.users.models import User
-
-UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
 
 @dataclass(frozen=True)
@@ -49,7 +47,11 @@ async def list_audit_records(
         .limit(parameters.row_limit)
     )
     if target_id:
-        statement = statement.where(AuditEntry.target_id == target_id)
+        # The target of a revocation is the device, which belongs in its owner's log.
+        device_ids = await session.scalars(
+            select(Device.id).where(Device.user_id == target_id, Device.revoked_at.is_not(None))
+        )
+        statement = statement.where(AuditEntry.target_id.in_([target_id, *device_ids]))
     if until:
         end_of_day = datetime.combine(until, time.max, ZoneInfo(administrator.organization.time_zone))
         statement = statement.where(AuditEntry.created_at <= end_of_day)
@@ -85,37 +87,22 @@ async def load_names(session: AsyncSession, administrator: User, ids: set[UUID])
         )
         for model, name in name_expressions
     ]
-    return {str(row_id): name for row_id, name in await session.execute(union_all(*selects))}
+    select_deleted_types = select(AuditEntry.target_id, AuditEntry.details["name"].as_string()).where(
+        AuditEntry.target_id.in_(ids),
+        AuditEntry.organization_id == administrator.organization_id,
+        AuditEntry.action == "leave_type.deleted",
+    )
+    rows = await session.execute(union_all(*selects, select_deleted_types))
+    return {str(row_id): name for row_id, name in rows}
 
 
 def describe_entry(entry: AuditEntry, names: Mapping[str, str]) -> AuditRecord:
+    subject = names.get(str(entry.target_id))
     return AuditRecord(
         created_at=entry.created_at,
         actor=entry.actor,
-        title=re.sub(r"[._]", " ", entry.action).capitalize(),
+        title=describe_action(entry.action),
         target_id=entry.target_id,
-        subject=names.get(str(entry.target_id)),
-        details=list(describe_details(entry.details, names)),
+        subject=subject,
+        details=describe_details(entry.details, names, subject=subject),
     )
-
-
-def describe_details(details: Mapping[str, object], names: Mapping[str, str]) -> Iterator[str]:
-    for key, value in details.items():
-        is_unnamed_id = isinstance(value, str) and UUID_PATTERN.fullmatch(value) and value not in names
-        if value is not None and not is_unnamed_id:
-            label = to_snake(key).removeprefix("is_").removesuffix("_id").replace("_", " ").capitalize()
-            yield f"{label}: {describe_value(value, names)}"
-
-
-def describe_value(value: object, names: Mapping[str, str]) -> str:
-    match value:
-        case {"from": previous, "to": current}:
-            return f"{describe_value(previous, names)} → {describe_value(current, names)}"
-        case list():
-            return ", ".join(describe_value(item, names) for item in value) or "none"
-        case bool():
-            return "yes" if value else "no"
-        case None:
-            return "none"
-        case _:
-            return names.get(str(value), str(value))

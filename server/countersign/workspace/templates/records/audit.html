@@ -2,7 +2,7 @@
 {% block content %}
 <form class="spread">
   <p class="muted">
-    {% if target %}Only entries about one subject. <a href="/admin/records/audit">Show everything</a>{{ controls.hidden("target", target) }}
+    {% if target %}Only entries about {{ records.items | map(attribute="subject") | select | first | default("one subject") }}. <a href="/admin/records/audit">Show everything</a>{{ controls.hidden("target", target) }}
     {% else %}Newest first. Entries cannot be changed or deleted.{% endif %}
   </p>
   <div class="cluster">
