@@ -1,6 +1,7 @@
 from decimal import Decimal
 
 import pytest
+from sqlalchemy import select
 
 from countersign.leave.models import LeaveBalance
 from tests.factories import create_user, get_auth_headers
@@ -142,6 +143,27 @@ async def test_opening_skips_deactivated_people(browser, session, organization, 
     await browser.post("/leave/open-year?year=2028")
 
     assert await session.get(LeaveBalance, (former_employee.id, leave_type.id, 2028)) is None
+
+
+async def test_person_without_a_balance_is_offered_the_yearly_days(browser, employee, leave_type):
+    assert "Give yearly days" in get_text(await browser.get(f"/leave/balances/{employee.id}", year=2028))
+
+
+async def test_yearly_days_go_to_one_person_only(browser, session, employee, leave_type):
+    await browser.post(f"/leave/balances/{employee.id}/yearly-days?year=2028")
+
+    balances = await session.execute(select(LeaveBalance.user_id, LeaveBalance.year, LeaveBalance.entitled))
+    assert balances.all() == [(employee.id, 2028, 25)]
+
+
+async def test_yearly_days_keep_an_individual_entitlement(
+    browser, session, employee, leave_type, get_entitled
+):
+    await create_balance(session, employee, leave_type, entitled=12)
+
+    await browser.post(f"/leave/balances/{employee.id}/yearly-days?year=2027")
+
+    assert await get_entitled(2027) == 12
 
 
 async def test_new_holiday_recounts_approved_leave(browser, leave, employee, manager):

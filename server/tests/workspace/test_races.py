@@ -6,6 +6,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import select
 
+from countersign.administration.leave.types import delete_leave_type
 from countersign.administration.people.access import DeactivationInput, deactivate_person
 from countersign.administration.people.editing import PersonInput, update_person
 from countersign.devices.models import Device
@@ -86,3 +87,30 @@ async def test_reassignment_does_not_move_the_step_after_a_simultaneous_approval
     await session.commit()
 
     assert "has just moved on" in get_text(await reassignment)
+
+
+async def test_leave_submitted_during_the_deletion_of_its_type_is_refused(
+    leave, session, administrator, employee, leave_type
+):
+    await session.commit()
+    await delete_leave_type(session, administrator, leave_type.id)
+    submission = asyncio.create_task(leave.submit(employee))
+    await wait_until_blocked(session)
+
+    await session.commit()
+
+    assert (await submission).json()["code"] == "unknown_leave_type"
+
+
+async def test_balance_changed_during_the_deletion_of_its_type_is_refused(
+    browser, session, administrator, employee, leave_type
+):
+    await session.commit()
+    await delete_leave_type(session, administrator, leave_type.id)
+    values = {"leave_type_id": leave_type.id, "operation": "set", "days": "5"}
+    change = asyncio.create_task(browser.post(f"/leave/balances/{employee.id}", **values))
+    await wait_until_blocked(session)
+
+    await session.commit()
+
+    assert (await change).status_code == 404

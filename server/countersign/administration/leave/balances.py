@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from countersign.administration.changes import execute_in_batches, record_changes
+from countersign.administration.changes import execute_in_batches, lock_administration, record_changes
 from countersign.administration.errors import RefusalError
 from countersign.administration.values import Days
 from countersign.core.schemas import CommentText
@@ -75,6 +75,8 @@ async def load_balances(
 async def change_balance(
     session: AsyncSession, administrator: User, *, user_id: UUID, year: int, change: BalanceChangeInput
 ) -> None:
+    # Prevents a simultaneous deletion of the leave type.
+    await lock_administration(session, administrator)
     if change.operation == "set":
         await set_entitlement(
             session,

@@ -1,16 +1,18 @@
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.changes import assign_attributes, lock_administration, record_change
 from countersign.administration.errors import RefusalError
 from countersign.administration.values import Days, Name
 from countersign.core.errors import NotFoundError
-from countersign.leave.models import LeaveType
+from countersign.leave.models import LeaveBalance, LeaveRequest, LeaveType
 from countersign.leave.queries import list_leave_types
 from countersign.realtime.events import publish_organization_changed
 from countersign.users.models import User
+from countersign.users.queries import lock_organization
 
 
 class LeaveTypeInput(BaseModel):
@@ -65,4 +67,33 @@ async def move_leave_type_up(session: AsyncSession, administrator: User, leave_t
     for position, item in enumerate(leave_types):
         item.position = position
     record_change(session, administrator, "leave_type.moved_up", leave_type.id)
+    await publish_organization_changed(session, administrator.organization_id)
+
+
+async def is_leave_type_used(session: AsyncSession, leave_type: LeaveType) -> bool:
+    has_request = exists().where(
+        LeaveRequest.organization_id == leave_type.organization_id,
+        LeaveRequest.leave_type_id == leave_type.id,
+    )
+    has_charged_balance = exists().where(
+        LeaveBalance.leave_type_id == leave_type.id, LeaveBalance.used + LeaveBalance.pending > 0
+    )
+    return bool(await session.scalar(select(has_request | has_charged_balance)))
+
+
+async def delete_leave_type(session: AsyncSession, administrator: User, leave_type_id: UUID) -> None:
+    """Delete the leave type and its balances. Raise RefusalError if it has a request or charged days."""
+    await lock_administration(session, administrator)
+    # Blocks submissions, so that no request is added between the check and the deletion.
+    await lock_organization(session, administrator.organization_id)
+    leave_type = await get_leave_type(session, administrator, leave_type_id)
+    if await is_leave_type_used(session, leave_type):
+        raise RefusalError(
+            f"“{leave_type.name}” cannot be deleted, because people have already requested it. "
+            "You can rename it, or set its days a year to 0."
+        )
+
+    await session.execute(delete(LeaveBalance).where(LeaveBalance.leave_type_id == leave_type.id))
+    await session.delete(leave_type)
+    record_change(session, administrator, "leave_type.deleted", leave_type.id, name=leave_type.name)
     await publish_organization_changed(session, administrator.organization_id)

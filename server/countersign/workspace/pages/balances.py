@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from countersign.administration.leave.balances import BalanceChangeInput, change_balance, load_balances
+from countersign.administration.leave.year_opening import grant_yearly_days
 from countersign.administration.people.queries import get_user, list_people
 from countersign.leave.queries import list_leave_types
 from countersign.workspace.context import REFUSALS, AdministratorPage, Paging, SearchText, SelectedYear
@@ -49,4 +50,12 @@ async def submit_balance_change(page: AdministratorPage, user_id: UUID, year: Se
         return await show_person_balances(page, user_id, year)
     return await page.commit_and_redirect(
         f"/admin/leave/balances/{user_id}?year={year}", "The balance is saved."
+    )
+
+
+@router.post("/{user_id}/yearly-days")
+async def submit_yearly_days(page: AdministratorPage, user_id: UUID, year: SelectedYear) -> Response:
+    await grant_yearly_days(page.session, page.administrator, user_id, year)
+    return await page.commit_and_redirect(
+        f"/admin/leave/balances/{user_id}?year={year}", f"They have their days for {year}."
     )

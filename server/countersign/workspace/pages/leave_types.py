@@ -4,6 +4,7 @@ from fastapi import APIRouter, Response
 
 from countersign.administration.leave.types import (
     LeaveTypeInput,
+    delete_leave_type,
     get_leave_type,
     move_leave_type_up,
     save_leave_type,
@@ -51,6 +52,12 @@ async def submit_leave_type(page: AdministratorPage, leave_type_id: UUID | None 
 async def submit_leave_type_move(page: AdministratorPage, leave_type_id: UUID) -> Response:
     await move_leave_type_up(page.session, page.administrator, leave_type_id)
     return await page.commit_and_redirect("/admin/leave")
+
+
+@router.post("/types/{leave_type_id}/delete")
+async def submit_leave_type_deletion(page: AdministratorPage, leave_type_id: UUID) -> Response:
+    await delete_leave_type(page.session, page.administrator, leave_type_id)
+    return await page.commit_and_redirect("/admin/leave", "The leave type is deleted.")
 
 
 @router.get("/open-year")

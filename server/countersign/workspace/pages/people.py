@@ -74,7 +74,7 @@ async def submit_new_person(page: AdministratorPage) -> Response:
         await page.reject_form(error)
         return await show_new_person(page)
     return await page.commit_and_redirect(
-        f"/admin/people/{user.id}", "Added. Invite them when you are ready."
+        f"/admin/people/{user.id}", "Added. Give them their days under Leave balances, then invite them."
     )
 
 

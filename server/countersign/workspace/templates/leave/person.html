@@ -5,6 +5,12 @@
 {% block actions %}{{ display.year_stepper(year) }}{% endblock %}
 {% block content %}
 {% if leave_types %}
+{% if user.is_active and balances | length < leave_types | length %}
+{% call controls.post("/admin/leave/balances/" ~ user.id ~ "/yearly-days?year=" ~ year, "card spread") %}
+{{ display.media(display.tile("calendar", "accent"), "They have no days for " ~ year ~ (" of some leave types" if balances else ""), "Give them the full year’s days, then change any that should differ.") }}
+{{ controls.button("Give yearly days") }}
+{% endcall %}
+{% endif %}
 <div class="columns">
   <div class="stack">
     <div class="card table-card">

@@ -14,10 +14,12 @@
           "up to " ~ leave_type.max_carry_over | number ~ " carried over" if leave_type.max_carry_over else "no carry-over",
           "half days allowed" if leave_type.allow_half_day,
         ] | select | join(" · ")) }}
-        {% call controls.post(path ~ "/move-up", "row-actions") %}
-        {{ controls.icon_button("Move " ~ leave_type.name ~ " up", "up", loop.first) }}
-        <a class="icon-button" href="{{ path }}" aria-label="Edit {{ leave_type.name }}" title="Edit {{ leave_type.name }}">{{ display.icon("edit") }}</a>
-        {% endcall %}
+        <div class="row-actions">
+          {% call controls.post(path ~ "/move-up", "row-actions") %}{{ controls.icon_button("Move " ~ leave_type.name ~ " up", "up", loop.first) }}{% endcall %}
+          <a class="icon-button" href="{{ path }}" aria-label="Edit {{ leave_type.name }}" title="Edit {{ leave_type.name }}">{{ display.icon("edit") }}</a>
+          {{ controls.icon_button("Delete " ~ leave_type.name, "trash", popovertarget="delete-" ~ leave_type.id) }}
+          {{ controls.confirmation("delete-" ~ leave_type.id, "Delete " ~ leave_type.name ~ "?", "Everyone’s days of this type are deleted with it, for good. A type that anyone has ever requested cannot be deleted.", path ~ "/delete", "Delete") }}
+        </div>
       </li>
       {% endfor %}
     </ol>
