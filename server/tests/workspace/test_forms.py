@@ -6,7 +6,7 @@ from countersign.administration.forms.templates import TEMPLATES
 from countersign.forms.fields import FormField
 from countersign.workspace.field_types import FIELD_TYPES
 from tests.factories import get_auth_headers
-from tests.forms.factories import EXPENSE_VALUES
+from tests.forms.factories import EXPENSE_VALUES, create_published_form
 from tests.workspace.browser import get_field_error, get_input_value, get_input_values, get_path, get_text
 
 COLUMNS = {"column_key": ["a", "b"], "column_label": ["Item", "Cost"], "column_type": ["text", "number"]}
@@ -65,6 +65,25 @@ async def test_form_without_fields_is_not_published(browser):
     editor = await open_editor(browser, "blank")
 
     assert "at least one field" in get_text(await editor.post("/publish"))
+
+
+async def test_name_of_an_active_form_is_not_published_again(editor, session, manager):
+    await create_published_form(session, manager, name="EXPENSE claim")
+
+    assert "already have a form called “Expense claim”" in get_text(await editor.post("/publish"))
+
+
+async def test_name_of_a_retired_form_can_be_published_again(editor, browser, session, manager):
+    form = await create_published_form(session, manager, name="Expense claim")
+    await browser.post(f"/forms/{form.id}/retire")
+
+    assert "Version 1 is published" in get_text(await editor.post("/publish"))
+
+
+async def test_repeated_column_heading_is_marked(editor):
+    columns = COLUMNS | {"column_label": ["Cost", "cost"]}
+
+    assert get_field_error(await editor.post("/fields/costs?type=table", label="Costs", **columns), "columns")
 
 
 async def test_form_without_steps_is_not_published(editor):
@@ -187,7 +206,7 @@ async def test_step_applies_only_above_its_threshold(
     assert response.json()["steps"][1]["status"] == expected_status
 
 
-@pytest.mark.parametrize("threshold", ["", "12,50", "-5", "NaN", "1e9", "9" * 16])
+@pytest.mark.parametrize("threshold", ["", "12,50", "1.500", "-5", "NaN", "1e9", "9" * 16])
 async def test_unclear_threshold_is_refused(editor, manager, threshold):
     response = await editor.add_step(manager, amount="expenses.amount", threshold=threshold)
 

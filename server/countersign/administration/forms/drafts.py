@@ -16,6 +16,7 @@ from countersign.core.errors import NotFoundError
 from countersign.core.locks import acquire_advisory_lock
 from countersign.forms.models import Form, FormVersion
 from countersign.forms.publishing import create_form, publish_form_version
+from countersign.forms.queries import list_organization_forms
 from countersign.forms.schemas import FormDefinition
 from countersign.users.models import User
 
@@ -62,6 +63,18 @@ async def list_editable_forms(
     ]
     forms += [EditableForm(draft_id, draft_definition=definition) for draft_id, definition in drafts.items()]
     return sorted(forms, key=lambda form: form.definition.name.casefold())
+
+
+async def list_forms_with_approver(
+    session: AsyncSession, administrator: User, approver_id: UUID
+) -> list[EditableForm]:
+    """Return the forms that are not retired and have a step that names the user."""
+    return [
+        form
+        for form in await list_editable_forms(session, administrator)
+        if (form.published is None or form.published.is_active)
+        and any(step.approver == approver_id for step in form.definition.chain)
+    ]
 
 
 def build_draft_definition(form: Form, version: FormVersion) -> DraftDefinition:
@@ -141,6 +154,15 @@ async def discard_draft(session: AsyncSession, administrator: User, form_id: UUI
     return form
 
 
+async def check_name_is_unused(session: AsyncSession, administrator: User, form: EditableForm) -> None:
+    name = form.definition.name
+    active_forms = await list_organization_forms(session, administrator, include_retired=False)
+    if any(other.id != form.id and other.name.casefold() == name.casefold() for other in active_forms):
+        raise RefusalError(
+            f"People already have a form called “{name}”. Rename this one, or retire the other."
+        )
+
+
 async def publish_draft(session: AsyncSession, administrator: User, form_id: UUID, *, revision: str) -> Form:
     form = await lock_editable_form(session, administrator, form_id)
     form.definition.check_revision(revision)
@@ -150,6 +172,8 @@ async def publish_draft(session: AsyncSession, administrator: User, form_id: UUI
         raise RefusalError("Add at least one field before you publish.")
     if not form.definition.chain:
         raise RefusalError("Add at least one approval step before you publish.")
+    if form.published is None or form.published.name != form.definition.name:
+        await check_name_is_unused(session, administrator, form)
 
     definition = FormDefinition(**dict(form.definition))
     await delete_draft(session, form_id)

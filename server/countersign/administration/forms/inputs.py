@@ -127,6 +127,8 @@ def build_table_columns(columns: list[ColumnInput]) -> list[TableColumn]:
         raise RefusalError(
             f"Give each column a heading of up to {MAX_NAME_LENGTH} characters.", field="columns"
         )
+    if len({label.casefold() for label in labels}) < len(labels):
+        raise RefusalError("Give each column a different heading.", field="columns")
     return [
         TableColumn(key=column.key, label=label, type=column.type)
         for column, label in zip(columns, labels, strict=True)
@@ -162,6 +164,9 @@ def build_condition(definition: DraftDefinition, step: StepInput) -> StepConditi
 def parse_threshold(text: str) -> Decimal:
     refusal = RefusalError("Enter an amount such as 1500 or 1,500.50.", field="threshold")
     if not re.fullmatch(r"[\d.,]+", text.strip()):
+        raise refusal
+    if re.fullmatch(r"[1-9]\d{0,2}\.\d{3}", text.strip()):
+        # Many locales write 1500 as "1.500", which the English reading would make 1.5.
         raise refusal
     try:
         # strict refuses "12,50", which would otherwise be read as 1250.

@@ -65,7 +65,7 @@ async def show_exports(page: AdministratorPage) -> Response:
     _, day_count = monthrange(page.today.year, page.today.month)
     return page.render(
         "records/exports.html",
-        form_names={form.id: form.name for form in forms},
+        form_names={form.id: form.name if form.is_active else f"{form.name} (retired)" for form in forms},
         month_end=page.today.replace(day=day_count),
     )
 
