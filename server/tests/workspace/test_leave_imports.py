@@ -37,6 +37,20 @@ async def test_imported_entitlement_keeps_used_days(browser, session, employee, 
     assert (balance.entitled, balance.used) == (30, 4)
 
 
+async def test_empty_year_cell_takes_the_chosen_year(browser, employee, leave_type):
+    content = f"Email;Leave type;Days;Year\n{employee.email};Annual leave;1;"
+
+    assert "Annual leave 2028 · 1 day " in get_text(await browser.upload("balances", content, year=2028))
+
+
+async def test_preview_names_a_balance_that_becomes_negative(browser, leave, employee):
+    await leave.create_pending(employee, "2027-06-07", "2027-06-11")
+
+    preview = await browser.upload("balances", f"Email,Leave type,Days\n{employee.email},Annual leave,2")
+
+    assert "overdrawn, with 5 used or pending" in get_text(preview)
+
+
 async def test_repeated_balance_import_has_nothing_to_change(browser, employee, leave_type):
     content = f"Email,Leave type,Days\n{employee.email},Annual leave,12.5"
     await browser.import_file("balances", content)

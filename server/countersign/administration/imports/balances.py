@@ -59,7 +59,7 @@ async def plan_balances(session: AsyncSession, administrator: User, upload: Uplo
                 raise ValueError(f"Nobody has the email “{row.cells['email']}”. Import people first.")
             if leave_type is None:
                 raise ValueError(f"There is no leave type “{row.cells['leave_type']}”. Add it under Leave.")
-            key = BalanceKey(user.id, leave_type.id, parse_year(row.cells.get("year", str(upload.year))))
+            key = BalanceKey(user.id, leave_type.id, parse_year(row.cells.get("year") or str(upload.year)))
             if key in entries:
                 raise ValueError(f"This balance is also in row {entries[key][0].number}.")
             entries[key] = (row, user, leave_type)
@@ -77,10 +77,13 @@ def add_change(plan: BalancePlan, key: BalanceKey, row: Row, user: User, leave_t
     if previous and previous.entitled == days:
         plan.unchanged_count += 1
         return
-    plan.changed[key] = replace(previous or Balance(), entitled=days)
-    description = f"{leave_type.name} {key.year} · {format_days(days)} days"
+    balance = replace(previous or Balance(), entitled=days)
+    plan.changed[key] = balance
+    description = f"{leave_type.name} {key.year} · {format_days(days)} {'day' if days == 1 else 'days'}"
     if previous:
         description += f", was {format_days(previous.entitled)}"
+    if balance.available < 0:
+        description += f" · overdrawn, with {format_days(balance.used + balance.pending)} used or pending"
     plan.changes.append(Change(row.number, user.name, description, is_new=previous is None))
 
 

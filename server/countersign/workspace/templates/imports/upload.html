@@ -12,7 +12,7 @@
   {{ controls.hidden("year", today.year) }}
   {% else %}
   <div class="grid">
-    {{ controls.select("year", "Year", years, today.year, hint="Days of other years are left out." if kind == "holidays" else "Used when the file has no Year column.") }}
+    {{ controls.select("year", "Year", years, today.year, hint="Days of other years are left out." if kind == "holidays" else "Used for rows that have no year.") }}
     {% if kind == "holidays" %}
     {{ controls.select("date_order", "Date order", {"": "Tell from the file", "day_first": "Day first (25/12)", "month_first": "Month first (12/25)"}, hint="For dates such as 03/04 in a spreadsheet.") }}
     {% endif %}
