@@ -25,6 +25,12 @@ const VARIANTS = [
 
 test.use({ viewport: DESKTOP_VIEWPORT, deviceScaleFactor: 1 });
 
+function countClippedTables(page: Page): Promise<number> {
+  return page
+    .locator('.table-card')
+    .evaluateAll((cards) => cards.filter((card) => card.scrollWidth > card.clientWidth).length);
+}
+
 /** Saves the page as screenshots/workspace-<variant>/<name>.png, and checks its accessibility. */
 async function capturePage(page: Page, name: string): Promise<void> {
   await page.waitForLoadState();
@@ -37,6 +43,7 @@ async function capturePage(page: Page, name: string): Promise<void> {
     });
     const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
     expect.soft(pageWidth, `${name}, ${variant}`).toBeLessThanOrEqual(viewport.width);
+    expect.soft(await countClippedTables(page), `${name}, ${variant}`).toBe(0);
     expect.soft(await findAxeViolations(page), `${name}, ${variant}`).toEqual([]);
   }
   expect.soft(await findSmallTargets(page), name).toEqual([]);
@@ -124,12 +131,19 @@ test.describe('the sample company', () => {
 
   test('leave', async ({ page }) => {
     await capturePath(page, '/leave', 'leave-types');
+    await pressButton(page, 'Delete Annual leave');
+    await capturePage(page, 'leave-type-confirmation');
+    await pressButton(page, 'Delete');
+    await capturePage(page, 'leave-type-refusal');
     await capturePath(page, '/leave/types/new', 'leave-type');
     await capturePath(page, '/leave/open-year', 'leave-open-year');
     await capturePath(page, '/leave/holidays', 'holidays');
     await capturePath(page, '/leave/balances', 'balances');
     await clickLink(page, ACCOUNTS.employee.name);
     await capturePage(page, 'balances-person');
+    await clickLink(page, 'Next year');
+    await clickLink(page, 'Next year');
+    await capturePage(page, 'balances-person-empty');
   });
 
   test('imports', async ({ page }) => {

@@ -183,8 +183,55 @@ td {
 .nowrap {
   white-space: nowrap;
 }
+.name-cell {
+  width: 20%;
+}
 .negative {
   color: var(--danger);
+}
+
+/* A row becomes a block: its main cell first, then the other cells in two columns under their labels. */
+@media (max-width: 40rem) {
+  table,
+  tbody {
+    display: block;
+    min-width: 0;
+  }
+  thead {
+    display: none;
+  }
+  tr {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 8px 16px;
+    padding: 14px 0;
+  }
+  tr + tr {
+    border-top: 1px solid var(--divider);
+  }
+  .table-card td {
+    width: auto;
+    padding: 0;
+    border: 0;
+    text-align: left;
+    white-space: normal;
+  }
+  td:empty {
+    display: none;
+  }
+  td[data-label]::before {
+    display: block;
+    color: var(--text-muted);
+    font: var(--font-caption);
+    content: attr(data-label);
+  }
+  .name-cell:last-child {
+    grid-column: 1 / -1;
+  }
+  .main-cell {
+    grid-column: 1 / -1;
+    order: -1;
+  }
 }
 
 .empty {

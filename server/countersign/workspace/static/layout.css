@@ -177,6 +177,12 @@ p a {
   align-items: end;
   margin-bottom: 4px;
 }
+.page-header > div {
+  max-width: 100%;
+}
+.page-header > :empty {
+  display: none;
+}
 .page-header p {
   margin-top: 4px;
   color: var(--text-muted);

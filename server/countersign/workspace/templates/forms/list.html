@@ -11,11 +11,11 @@
     <tbody>
       {% for item in forms %}
       <tr>
-        <td>{{ display.media(display.form_tile(item.definition.icon), item.definition.name, item.definition.description, "/admin/forms/" ~ item.id) }}</td>
-        <td>{{ item.definition.category }}</td>
-        <td>{{ item.definition.fields | length }}</td>
-        <td>{{ item.definition.chain | length }}</td>
-        <td><div class="cluster">{{ form_status(item) }}</div></td>
+        <td class="main-cell">{{ display.media(display.form_tile(item.definition.icon), item.definition.name, item.definition.description, "/admin/forms/" ~ item.id) }}</td>
+        <td data-label="Category">{{ item.definition.category }}</td>
+        <td data-label="Fields">{{ item.definition.fields | length }}</td>
+        <td data-label="Steps">{{ item.definition.chain | length }}</td>
+        <td data-label="Status"><div class="cluster">{{ form_status(item) }}</div></td>
       </tr>
       {% endfor %}
     </tbody>

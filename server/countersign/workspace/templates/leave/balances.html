@@ -16,10 +16,10 @@
     <tbody>
       {% for user in people.items | map(attribute="user") %}
       <tr>
-        <td>{{ display.media(display.avatar(user), user.name, user.email, "/admin/leave/balances/" ~ user.id ~ "?year=" ~ year) }}</td>
+        <td class="main-cell">{{ display.media(display.avatar(user), user.name, user.email, "/admin/leave/balances/" ~ user.id ~ "?year=" ~ year) }}</td>
         {% for leave_type in leave_types %}
         {% set balance = balances.get((user.id, leave_type.id, year)) %}
-        <td class="numeric nowrap">
+        <td class="numeric nowrap" data-label="{{ leave_type.name }}">
           {% if balance %}
           <strong {% if balance.available < 0 %}class="negative"{% endif %}>{{ balance.available | number }}</strong> <span class="detail">of {{ balance.entitled | number }}</span>
           {% else %}

@@ -10,10 +10,10 @@
     <tbody>
       {% for summary in summaries %}
       <tr>
-        <td><strong>{{ summary.leave_type.name }}</strong></td>
-        <td class="numeric">{{ summary.new_balance_count | number }}</td>
-        <td class="numeric">{{ summary.leave_type.default_entitlement | number }}</td>
-        <td class="numeric">{{ summary.carried_days | number }}</td>
+        <td class="main-cell"><strong>{{ summary.leave_type.name }}</strong></td>
+        <td class="numeric" data-label="People who get their days">{{ summary.new_balance_count | number }}</td>
+        <td class="numeric" data-label="Days each">{{ summary.leave_type.default_entitlement | number }}</td>
+        <td class="numeric" data-label="Days to carry over, in all">{{ summary.carried_days | number }}</td>
       </tr>
       {% endfor %}
     </tbody>

@@ -7,7 +7,7 @@
 {% if leave_types %}
 {% if user.is_active and balances | length < leave_types | length %}
 {% call controls.post("/admin/leave/balances/" ~ user.id ~ "/yearly-days?year=" ~ year, "card spread") %}
-{{ display.media(display.tile("calendar", "accent"), "They have no days for " ~ year ~ (" of some leave types" if balances else ""), "Give them the full year’s days, then change any that should differ.") }}
+{{ display.media(display.tile("calendar", "accent"), ("Some leave types have" if balances else "They have") ~ " no balance for " ~ year, "Each missing balance gets a full year’s days, which you can then change.") }}
 {{ controls.button("Give yearly days") }}
 {% endcall %}
 {% endif %}
@@ -20,9 +20,9 @@
           {% for leave_type in leave_types %}
           {% set balance = balances.get((user.id, leave_type.id, year)) %}
           <tr>
-            <td>{{ display.media(display.tile("sun", "warning"), leave_type.name, balance.carried_over | number ~ " carried over from " ~ (year - 1) if balance and balance.carried_over) }}</td>
-            {% for name in ["entitled", "used", "pending"] %}<td class="numeric">{{ balance[name] | number if balance else 0 }}</td>{% endfor %}
-            <td class="numeric"><strong {% if balance and balance.available < 0 %}class="negative"{% endif %}>{{ balance.available | number if balance else 0 }}</strong></td>
+            <td class="main-cell">{{ display.media(display.tile("sun", "warning"), leave_type.name, balance.carried_over | number ~ " carried over from " ~ (year - 1) if balance and balance.carried_over) }}</td>
+            {% for name in ["entitled", "used", "pending"] %}<td class="numeric" data-label="{{ name | capitalize }}">{{ balance[name] | number if balance else 0 }}</td>{% endfor %}
+            <td class="numeric" data-label="Available"><strong {% if balance and balance.available < 0 %}class="negative"{% endif %}>{{ balance.available | number if balance else 0 }}</strong></td>
           </tr>
           {% endfor %}
         </tbody>

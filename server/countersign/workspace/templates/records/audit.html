@@ -19,9 +19,9 @@
       {% for record in records.items %}
       <tr>
         <td class="muted nowrap">{{ record.created_at | datetime }}</td>
-        <td class="nowrap">{{ record.actor.name if record.actor else "System" }}</td>
-        <td><strong>{{ record.title }}</strong>{% if record.details %}<p class="detail">{{ record.details | join(" · ") }}</p>{% endif %}</td>
-        <td>{% if record.subject %}<a href="/admin/records/audit?target={{ record.target_id }}">{{ record.subject }}</a>{% endif %}</td>
+        <td class="name-cell">{{ record.actor.name if record.actor else "System" }}</td>
+        <td class="main-cell"><strong>{{ record.title }}</strong>{% if record.details %}<p class="detail">{{ record.details | join(" · ") }}</p>{% endif %}</td>
+        <td class="name-cell">{% if record.subject %}<a href="/admin/records/audit?target={{ record.target_id }}">{{ record.subject }}</a>{% endif %}</td>
       </tr>
       {% endfor %}
     </tbody>

@@ -7,10 +7,10 @@
     <tbody>
       {% for flow in flows.items %}
       <tr>
-        <td>{{ display.media(display.form_tile(flow.form_icon), flow.form_name, "#" ~ flow.number) }}</td>
-        <td>{{ flow.initiator_name }}</td>
-        <td>{{ flow.approver_name }}<p class="detail">for {{ flow.assigned_at | age }}</p></td>
-        <td>{{ display.pill(flow.submitted_at | age, "warning" if (now - flow.submitted_at).days >= 2 else "neutral") }}</td>
+        <td class="main-cell">{{ display.media(display.form_tile(flow.form_icon), flow.form_name, "#" ~ flow.number) }}</td>
+        <td data-label="From">{{ flow.initiator_name }}</td>
+        <td data-label="Waiting for">{{ flow.approver_name }}<p class="detail">for {{ flow.assigned_at | age }}</p></td>
+        <td data-label="Age">{{ display.pill(flow.submitted_at | age, "warning" if (now - flow.submitted_at).days >= 2 else "neutral") }}</td>
         <td class="numeric"><a class="button" href="/admin/records/flows/{{ flow.id }}/reassign" aria-label="Reassign #{{ flow.number }}">Reassign</a></td>
       </tr>
       {% endfor %}
