@@ -107,6 +107,20 @@ test('a double click adjusts a balance once', async ({ page }) => {
   await expect(page.getByText('Worked on a holiday')).toHaveCount(1);
 });
 
+test('a leave type that was added by mistake can be deleted', async ({ page }) => {
+  await signInToWorkspace(page, getCredentials('admin'));
+  await openWorkspacePage(page, '/leave/types/new');
+  await page.getByLabel('Name').fill('Studdy leave');
+  await page.getByLabel('Days a year').fill('5');
+  await pressButton(page, 'Save leave type');
+
+  await pressButton(page, 'Delete Studdy leave');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByRole('status')).toContainText('The leave type is deleted');
+  await expect(page.getByText('Studdy leave')).toHaveCount(0);
+});
+
 test('a person input suggests people under the content security policy', async ({ page }) => {
   await signInToWorkspace(page, getCredentials('admin'));
   await openWorkspacePage(page, '/people/new');

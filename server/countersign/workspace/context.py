@@ -92,7 +92,9 @@ class PageContext:
         refusal = convert_domain_error(error) if isinstance(error, DomainError) else error
         if refusal.field:
             self.errors[refusal.field] = refusal.message
-        self.form_error = "Check the marked field below." if refusal.field else refusal.message
+            self.form_error = f"Check the marked {'field' if len(self.errors) == 1 else 'fields'} below."
+        else:
+            self.form_error = refusal.message
         await self.session.rollback()
 
     def render(self, template_name: str, **values: object) -> Response:

@@ -149,3 +149,19 @@ async def test_next_page_continues_after_the_first(browser, session, organizatio
 
     assert "Person 50" in text
     assert "Person 49" not in text
+
+
+async def test_change_of_manager_says_which_flows_stay(browser, session, employee, successor):
+    await create_pending_flow(session, employee)
+
+    response = await edit_person(browser, employee, manager=successor.email)
+
+    assert "1 pending flow stays with Test Manager" in get_text(response)
+
+
+async def test_search_without_a_result_links_to_deactivated_people(browser, session, organization):
+    await create_user(session, organization, name="Oliver Grant", is_active=False)
+
+    response = await browser.get("/people", search="Oliver")
+
+    assert 'href="/admin/people?show=deactivated&amp;search=Oliver"' in response.text

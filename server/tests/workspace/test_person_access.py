@@ -1,6 +1,7 @@
 import re
 
 from countersign.users.models import Role
+from tests.delegations.factories import create_delegation
 from tests.factories import create_user, get_auth_headers, get_default_device_id
 from tests.flows.factories import create_pending_flow
 from tests.forms.factories import create_published_form
@@ -51,6 +52,24 @@ async def test_sessions_stay_ended_after_reactivation(browser, client, session, 
     await session.refresh(employee)
     assert employee.is_active
     assert (await client.get("/me", headers=get_auth_headers(employee))).status_code == 401
+
+
+async def test_deactivation_page_lists_only_forms_that_name_the_person(browser, session, employee, manager):
+    await create_published_form(session, manager, name="Purchase order", chain=[employee])
+    await create_published_form(session, manager, name="Travel request", chain=[manager])
+
+    text = get_text(await browser.get(f"/people/{employee.id}/deactivate"))
+
+    assert "Purchase order" in text
+    assert "Travel request" not in text
+
+
+async def test_deactivation_page_names_the_delegator(browser, session, employee, manager):
+    await create_delegation(session, delegator=manager, delegate=employee)
+
+    response = await browser.get(f"/people/{employee.id}/deactivate")
+
+    assert "no longer stand in for Test Manager" in get_text(response)
 
 
 async def test_deactivation_is_audited(browser, session, administrator, employee):

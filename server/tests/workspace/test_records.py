@@ -37,6 +37,16 @@ async def test_reassigned_flow_reaches_the_new_approver(browser, client, session
     assert (await client.get(f"/flows/{flow.id}", headers=get_auth_headers(approver))).json()["canDecide"]
 
 
+async def test_empty_reassignment_marks_both_fields(browser, session, employee):
+    flow = await create_pending_flow(session, employee)
+
+    response = await browser.post(
+        f"/records/flows/{flow.id}/reassign", assigned_at=flow.assigned_at.isoformat()
+    )
+
+    assert get_field_error(response, "approver") == get_field_error(response, "comment") == "Fill this in."
+
+
 async def test_administrator_cannot_move_their_own_request_to_themselves(
     browser, session, administrator, manager
 ):
@@ -108,6 +118,13 @@ async def test_flow_export_has_only_completed_flows_with_their_totals(browser, s
     (row,) = read_csv(await browser.get("/records/exports/flows", form_id=form.id))
 
     assert (row["Expenses"], row["Expenses: total of Amount"]) == ("Lunch | 12.50\nTaxi | 7.25", "19.75")
+
+
+async def test_retired_form_is_marked_among_the_exports(browser, session, manager):
+    form = await create_published_form(session, manager)
+    await browser.post(f"/forms/{form.id}/retire")
+
+    assert "Expense claim (retired)" in get_text(await browser.get("/records/exports"))
 
 
 async def test_flow_export_escapes_formulas(browser, session, employee, manager):

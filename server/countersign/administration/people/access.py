@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -21,7 +22,10 @@ from countersign.administration.people.invitations import cancel_invitation
 from countersign.administration.people.queries import get_user, resolve_person
 from countersign.auth.passwords import issue_temporary_password
 from countersign.auth.sessions import end_user_sessions
+from countersign.core.clock import get_today
 from countersign.core.errors import NoApproverError
+from countersign.delegations.models import Delegation
+from countersign.delegations.queries import list_delegations_in_range
 from countersign.flows.models import OPEN_STEP_STATUSES, FlowStep
 from countersign.flows.reassignment import move_open_steps
 from countersign.users.models import User
@@ -53,6 +57,15 @@ async def get_duties(session: AsyncSession, administrator: User, user: User) -> 
         is_fallback_approver=administrator.organization.fallback_approver_id == user.id,
         reports=reports.all(),
     )
+
+
+async def list_incoming_delegations(
+    session: AsyncSession, administrator: User, user: User
+) -> list[Delegation]:
+    """Return the current and future delegations whose delegate is `user`."""
+    today = get_today(administrator.organization.time_zone)
+    delegations = await list_delegations_in_range(session, administrator, start=today, end=date.max)
+    return [delegation for delegation in delegations if delegation.delegate_id == user.id]
 
 
 async def deactivate_person(

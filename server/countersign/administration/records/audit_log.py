@@ -92,8 +92,8 @@ async def load_names(session: AsyncSession, administrator: User, ids: set[UUID])
         AuditEntry.organization_id == administrator.organization_id,
         AuditEntry.action == "leave_type.deleted",
     )
-    rows = await session.execute(union_all(*selects, select_deleted_types))
-    return {str(row_id): name for row_id, name in rows}
+    selects.append(select_deleted_types)
+    return {str(row_id): name for row_id, name in await session.execute(union_all(*selects))}
 
 
 def describe_entry(entry: AuditEntry, names: Mapping[str, str]) -> AuditRecord:

@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import ColumnElement, literal, select, tuple_
+from sqlalchemy import ColumnElement, func, literal, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from countersign.administration.errors import RefusalError
@@ -40,7 +40,7 @@ class PendingFlow:
 
 
 class ReassignmentInput(BaseModel):
-    approver: str = ""
+    approver: str
     comment: CommentText
     assigned_at: AwareDatetime
 
@@ -100,6 +100,13 @@ async def get_pending_flow(session: AsyncSession, administrator: User, flow_id: 
     if not flows:
         raise NotFoundError
     return flows[0]
+
+
+async def count_pending_flows(session: AsyncSession, *, initiator_id: UUID, assignee_id: UUID) -> int:
+    statement = select(func.count()).where(
+        IS_PENDING, Flow.initiator_id == initiator_id, Flow.assignee_id == assignee_id
+    )
+    return await session.scalar(statement) or 0
 
 
 async def reassign_flow(

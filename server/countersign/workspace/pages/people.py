@@ -9,9 +9,11 @@ from countersign.administration.people.queries import (
     count_people,
     format_person_reference,
     get_person,
+    get_user,
     list_people,
 )
 from countersign.administration.records.exports import export_people
+from countersign.administration.records.pending_flows import count_pending_flows
 from countersign.auth.sessions import list_devices
 from countersign.core.pagination import PageParameters
 from countersign.workspace.context import REFUSALS, AdministratorPage, Paging, SearchText
@@ -37,6 +39,7 @@ async def show_people(
         counts=await count_people(page.session, page.administrator),
         invitable_count=await count_uninvited_people(page.session, page.administrator),
         show=show,
+        search=search,
     )
 
 
@@ -92,9 +95,17 @@ async def show_person(page: AdministratorPage, user_id: UUID) -> Response:
 
 @router.post("/{user_id}")
 async def submit_person(page: AdministratorPage, user_id: UUID) -> Response:
+    user = await get_user(page.session, page.administrator, user_id)
+    previous_manager = user.manager
     try:
         await update_person(page.session, page.administrator, user_id, page.parse_form(PersonInput))
     except REFUSALS as error:
         await page.reject_form(error)
         return await show_person(page, user_id)
-    return await page.commit_and_redirect(f"/admin/people/{user_id}", "Your changes are saved.")
+    notice = "Your changes are saved."
+    if previous_manager and previous_manager.id != user.manager_id:
+        count = await count_pending_flows(page.session, initiator_id=user.id, assignee_id=previous_manager.id)
+        if count:
+            flows = format_count(count, "pending flow stays", "pending flows stay")
+            notice += f" {flows} with {previous_manager.name}. You can reassign flows under Records."
+    return await page.commit_and_redirect(f"/admin/people/{user_id}", notice)

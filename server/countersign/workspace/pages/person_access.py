@@ -2,10 +2,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
+from countersign.administration.forms.drafts import list_forms_with_approver
 from countersign.administration.people.access import (
     DeactivationInput,
     deactivate_person,
     get_duties,
+    list_incoming_delegations,
     reactivate_person,
     reset_password,
 )
@@ -43,8 +45,13 @@ async def submit_revocation(page: AdministratorPage, user_id: UUID, device_id: U
 @router.get("/deactivate")
 async def show_deactivation(page: AdministratorPage, user_id: UUID) -> Response:
     user = await get_user(page.session, page.administrator, user_id)
-    duties = await get_duties(page.session, page.administrator, user)
-    return page.render("people/deactivate.html", user=user, duties=duties)
+    return page.render(
+        "people/deactivate.html",
+        user=user,
+        duties=await get_duties(page.session, page.administrator, user),
+        forms=await list_forms_with_approver(page.session, page.administrator, user.id),
+        delegations=await list_incoming_delegations(page.session, page.administrator, user),
+    )
 
 
 @router.post("/deactivate")

@@ -29,9 +29,9 @@
     <tbody>
       {% for person in people.items %}
       <tr>
-        <td>{{ display.media(display.avatar(person.user), person.user.name, person.user.email, "/admin/people/" ~ person.user.id) }}</td>
-        <td {% if not person.user.manager %}class="muted"{% endif %}>{{ person.user.manager.name if person.user.manager else "None" }}</td>
-        <td class="muted">{{ "Administrator" if person.user.role == "admin" else "Member" }}</td>
+        <td class="main-cell">{{ display.media(display.avatar(person.user), person.user.name, person.user.email, "/admin/people/" ~ person.user.id) }}</td>
+        <td data-label="Manager" {% if not person.user.manager %}class="muted"{% endif %}>{{ person.user.manager.name if person.user.manager else "None" }}</td>
+        <td data-label="Role" class="muted">{{ "Administrator" if person.user.role == "admin" else "Member" }}</td>
         <td>{{ display.account_status(person.status) }}</td>
       </tr>
       {% endfor %}
@@ -40,6 +40,11 @@
 </div>
 {{ display.pagination(people) }}
 {% else %}
-{% call display.empty("search", "Nobody found", "Check the spelling, or try another filter.") %}{{ controls.link_button("Show everyone", "/admin/people") }}{% endcall %}
+{% call display.empty("search", "Nobody found", "Check the spelling, or try another filter.") %}
+<div class="cluster">
+  {{ controls.link_button("Show everyone", "/admin/people") }}
+  {{ controls.link_button("Search deactivated people", "/admin/people?" ~ {"show": "deactivated", "search": search} | urlencode) if search and counts.deactivated and show != "deactivated" }}
+</div>
+{% endcall %}
 {% endif %}
 {% endblock %}
