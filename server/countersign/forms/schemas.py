@@ -51,6 +51,15 @@ def list_amount_sources(fields: list[FormField]) -> list[tuple[str, str | None]]
     return sources
 
 
+def find_invalid_condition_position(fields: list[FormField], chain: list[ChainStep]) -> int | None:
+    """Return the 1-based position of the first step whose condition refers to no amount source."""
+    sources = list_amount_sources(fields)
+    for position, step in enumerate(chain, start=1):
+        if step.condition and (step.condition.field_key, step.condition.column_key) not in sources:
+            return position
+    return None
+
+
 class FormDefinition(ApiModel):
     """Everything that an administrator publishes as one version of a form."""
 
@@ -68,13 +77,11 @@ class FormDefinition(ApiModel):
 
     @model_validator(mode="after")
     def validate_conditions(self) -> Self:
-        amount_sources = list_amount_sources(self.fields)
-        for position, step in enumerate(self.chain, start=1):
-            if step.condition and (step.condition.field_key, step.condition.column_key) not in amount_sources:
-                raise ValueError(
-                    f"The condition of step {position} must refer to a required number field "
-                    "or to a number column of a required table"
-                )
+        if position := find_invalid_condition_position(self.fields, self.chain):
+            raise ValueError(
+                f"The condition of step {position} must refer to a required number field "
+                "or to a number column of a required table"
+            )
         return self
 
 

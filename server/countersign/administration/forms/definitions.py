@@ -14,6 +14,7 @@ from countersign.forms.schemas import (
     MAX_STEP_COUNT,
     ChainStep,
     FormIcon,
+    find_invalid_condition_position,
     list_amount_sources,
 )
 
@@ -84,10 +85,8 @@ class DraftDefinition(BaseModel):
         return {source: labels[source] for source in list_amount_sources(self.fields)}
 
     def check_conditions(self) -> None:
-        sources = list_amount_sources(self.fields)
-        for number, step in enumerate(self.chain, start=1):
-            if step.condition and (step.condition.field_key, step.condition.column_key) not in sources:
-                raise RefusalError(
-                    f"Step {number} depends on this amount, so it must stay a required number. "
-                    "Change the step first."
-                )
+        if position := find_invalid_condition_position(self.fields, self.chain):
+            raise RefusalError(
+                f"Step {position} depends on this amount, so it must stay a required number. "
+                "Change the step first."
+            )
