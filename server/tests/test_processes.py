@@ -1,11 +1,9 @@
 """`countersign serve` and `countersign worker` as real processes, with real Redis and SMTP."""
 
 import asyncio
-import os
 import re
 import socket
 import subprocess
-import sys
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
@@ -17,6 +15,7 @@ from httpx import AsyncClient, ConnectError
 from countersign.auth.tasks import send_code_mail
 from countersign.core.clock import get_now
 from countersign.core.tasks import CeleryTaskQueue, configure_celery
+from dev.commands import COUNTERSIGN_COMMAND, build_environment
 from dev.ports import find_free_port
 from tests.auth.requests import log_in, request_challenge, verify_code
 from tests.factories import get_auth_headers, get_token
@@ -46,16 +45,11 @@ def start_command(real_commits, session_factory, settings, tmp_path):
     commands = []
 
     def start(*arguments, **environment):
-        values = {
-            **settings.model_dump(exclude_none=True),
-            "secret_key": settings.secret_key.get_secret_value(),
-        }
-        variables = {name.upper(): str(value) for name, value in values.items()}
         log_path = tmp_path / f"command-{len(commands)}.log"
         with log_path.open("w") as log_file:
             process = subprocess.Popen(
-                [sys.executable, "-c", "from countersign.cli import app; app()", *arguments],
-                env={**os.environ, **variables, **environment},
+                [*COUNTERSIGN_COMMAND, *arguments],
+                env=build_environment(settings) | environment,
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
             )
