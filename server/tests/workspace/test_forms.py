@@ -80,6 +80,16 @@ async def test_name_of_a_retired_form_can_be_published_again(editor, browser, se
     assert "Version 1 is published" in get_text(await editor.post("/publish"))
 
 
+async def test_form_is_not_restored_under_the_name_of_an_active_form(editor, browser, session, manager):
+    form = await create_published_form(session, manager, name="Expense claim")
+    await browser.post(f"/forms/{form.id}/retire")
+    await editor.post("/publish")
+
+    response = await browser.post(f"/forms/{form.id}/restore")
+
+    assert "already have a form called “Expense claim”" in get_text(response)
+
+
 async def test_repeated_column_heading_is_marked(editor):
     columns = COLUMNS | {"column_label": ["Cost", "cost"]}
 

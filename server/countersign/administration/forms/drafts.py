@@ -15,7 +15,7 @@ from countersign.administration.models import FormDraft
 from countersign.core.errors import NotFoundError
 from countersign.core.locks import acquire_advisory_lock
 from countersign.forms.models import Form, FormVersion
-from countersign.forms.publishing import create_form, publish_form_version
+from countersign.forms.publishing import create_form, publish_form_version, set_form_active
 from countersign.forms.queries import list_organization_forms
 from countersign.forms.schemas import FormDefinition
 from countersign.users.models import User
@@ -154,10 +154,9 @@ async def discard_draft(session: AsyncSession, administrator: User, form_id: UUI
     return form
 
 
-async def check_name_is_unused(session: AsyncSession, administrator: User, form: EditableForm) -> None:
-    name = form.definition.name
+async def check_name_is_unused(session: AsyncSession, administrator: User, form_id: UUID, name: str) -> None:
     active_forms = await list_organization_forms(session, administrator, include_retired=False)
-    if any(other.id != form.id and other.name.casefold() == name.casefold() for other in active_forms):
+    if any(other.id != form_id and other.name.casefold() == name.casefold() for other in active_forms):
         raise RefusalError(
             f"People already have a form called “{name}”. Rename this one, or retire the other."
         )
@@ -173,10 +172,18 @@ async def publish_draft(session: AsyncSession, administrator: User, form_id: UUI
     if not form.definition.chain:
         raise RefusalError("Add at least one approval step before you publish.")
     if form.published is None or form.published.name != form.definition.name:
-        await check_name_is_unused(session, administrator, form)
+        await check_name_is_unused(session, administrator, form_id, form.definition.name)
 
     definition = FormDefinition(**dict(form.definition))
     await delete_draft(session, form_id)
     if form.published is None:
         return await create_form(session, administrator, definition, form_id=form_id)
     return await publish_form_version(session, administrator, form_id, definition)
+
+
+async def restore_form(session: AsyncSession, administrator: User, form_id: UUID) -> None:
+    form = await lock_editable_form(session, administrator, form_id)
+    if form.published is None:
+        raise NotFoundError
+    await check_name_is_unused(session, administrator, form_id, form.published.name)
+    await set_form_active(session, administrator, form_id, is_active=True)

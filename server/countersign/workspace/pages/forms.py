@@ -11,6 +11,7 @@ from countersign.administration.forms.drafts import (
     get_editable_form,
     list_editable_forms,
     publish_draft,
+    restore_form,
 )
 from countersign.administration.forms.inputs import DetailsInput
 from countersign.administration.forms.templates import TEMPLATES
@@ -96,5 +97,5 @@ async def submit_retirement(page: AdministratorPage, form_id: UUID) -> Response:
 
 @router.post("/{form_id}/restore")
 async def submit_restoration(page: AdministratorPage, form_id: UUID) -> Response:
-    await set_form_active(page.session, page.administrator, form_id, is_active=True)
+    await restore_form(page.session, page.administrator, form_id)
     return await page.commit_and_redirect(f"/admin/forms/{form_id}", "People can use the form again.")
