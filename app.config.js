@@ -25,6 +25,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: colors.light.summaryCard,
   icon: './src/assets/icon.png',
   locales: { en: { ios: PERMISSION_TEXTS.en }, vi: { ios: PERMISSION_TEXTS.vi } },
   ios: {
@@ -54,6 +55,7 @@ module.exports = {
   },
   plugins: [
     './plugins/withoutBackup',
+    ['./plugins/withAccentColor', { light: colors.light.primary, dark: colors.dark.primary }],
     'expo-background-task',
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
