@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pullToRefresh } from '@/components/testing/pullToRefresh';
 import { createErrorResponse } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
 import { createDashboard } from '@/testing/listFactories';
@@ -90,3 +91,14 @@ it('keeps the counts under an Offline banner', async () => {
   expect(screen.getByText(/^Offline · last updated/)).toBeOnTheScreen();
   expect(tile).toBeOnTheScreen();
 });
+
+it.each(['GET /dashboard', 'GET /notifications/unread-count'])(
+  'repeats %s on a pull to refresh',
+  async (route) => {
+    const { api } = await renderDashboard();
+
+    await pullToRefresh();
+
+    expect(api.getRequests(route)).toHaveLength(2);
+  },
+);

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { pullToRefresh } from '@/components/testing/pullToRefresh';
 import { FORMATTERS } from '@/formatting/formatters';
 import { createErrorResponse, createPage, TIMEOUT_FAILURE } from '@/testing/fakeApi';
 import { pressControl, typeSearchText } from '@/testing/interactions';
@@ -94,6 +95,14 @@ describe('list', () => {
     await renderInbox({ items: [] });
 
     expect(await screen.findByText('No pending items')).toBeOnTheScreen();
+  });
+
+  it.each(['GET /inbox', 'GET /dashboard'])('repeats %s on a pull to refresh', async (route) => {
+    const { api } = await renderInbox();
+
+    await pullToRefresh();
+
+    expect(api.getRequests(route)).toHaveLength(2);
   });
 });
 

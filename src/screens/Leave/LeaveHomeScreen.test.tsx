@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pullToRefresh } from '@/components/testing/pullToRefresh';
 import { createErrorResponse, createPage } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
 import { createLeaveSummary } from '@/testing/listFactories';
@@ -26,6 +27,17 @@ it('shows the available, used and pending days of a leave type', async () => {
     screen.getByRole('progressbar', { name: 'Annual leave: 7.5 used and 3 pending, of 25' }),
   ).toBeOnTheScreen();
 });
+
+it.each(['GET /leave/overview', 'GET /leave/requests'])(
+  'repeats %s on a pull to refresh',
+  async (route) => {
+    const { api } = await renderHome();
+
+    await pullToRefresh();
+
+    expect(api.getRequests(route)).toHaveLength(2);
+  },
+);
 
 it('names the next holiday', async () => {
   await renderHome();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pullToRefresh } from '@/components/testing/pullToRefresh';
 import { createNotification } from '@/testing/factories';
 import { createPage } from '@/testing/fakeApi';
 import { pressControl } from '@/testing/interactions';
@@ -72,3 +73,14 @@ it.each([
   await waitFor(() => expect(api.getRequests('GET /notifications')).toHaveLength(2));
   expect(api.getRequests('POST /notifications/read')[0].body).toEqual({ ids: expectedIds });
 });
+
+it.each(['GET /notifications', 'GET /notifications/unread-count'])(
+  'repeats %s on a pull to refresh',
+  async (route) => {
+    const { api } = await renderNotifications(createNotification());
+
+    await pullToRefresh();
+
+    expect(api.getRequests(route)).toHaveLength(2);
+  },
+);

@@ -11,6 +11,7 @@ import { useFormatters } from '@/formatting/formatters';
 import { useMarkNotificationsRead, useNotifications } from '@/hooks/notifications';
 import type { StackScreenProps } from '@/navigation/routes';
 import { getNotificationUrl, openDeepLink } from '@/notifications/deepLinks';
+import { useRefetchNotifications } from '@/screens/shared/hooks/useRefetchNotifications';
 import type { NotificationItem } from '@/services/generated';
 
 import { NotificationRow } from './components/NotificationRow';
@@ -20,6 +21,7 @@ export function NotificationsScreen({ navigation }: StackScreenProps<'Notificati
   const { t } = useTranslation('notifications');
   const { formatRelativeDay } = useFormatters();
   const query = useNotifications();
+  const refetchNotifications = useRefetchNotifications();
   const markRead = useMarkNotificationsRead();
   const notifications = query.data ?? [];
 
@@ -47,6 +49,7 @@ export function NotificationsScreen({ navigation }: StackScreenProps<'Notificati
         query={query}
         items={notifications}
         renderItem={renderNotification}
+        onRefresh={refetchNotifications}
         skeleton={<CardSkeletons hasFooter={false} />}
         empty={
           <EmptyMessage
