@@ -167,6 +167,7 @@ function WeekdayInitials({ week }: { week: Date[] }) {
           key={day.getDay()}
           variant="caption"
           color="textMuted"
+          maxFontSizeMultiplier={1.3}
           className="flex-1 text-center"
         >
           {formatDate(day, 'weekdayInitial')}

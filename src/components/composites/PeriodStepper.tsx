@@ -36,7 +36,12 @@ export function PeriodStepper({
         isDisabled={isPreviousDisabled}
         onPress={() => onStep(-1)}
       />
-      <Typography role="heading" variant="subtitle" className="flex-1 text-center">
+      <Typography
+        role="heading"
+        variant="subtitle"
+        maxFontSizeMultiplier={1.4}
+        className="flex-1 text-center"
+      >
         {title}
       </Typography>
       <IconButton

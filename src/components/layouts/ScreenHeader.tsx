@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { IconButton } from '../primitives/IconButton';
 import { Typography } from '../primitives/Typography';
 
+const MAX_FONT_SCALE = 1.5;
+
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -44,14 +46,20 @@ export function ScreenHeader({ title, subtitle, isTabRoot, action, onBack }: Scr
             role="heading"
             variant="subtitle"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             className="text-center"
           >
             {title}
           </Typography>
         ) : null}
         {subtitle ? (
-          <Typography variant="caption" color="textMuted" numberOfLines={1} className="text-center">
+          <Typography
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="text-center"
+          >
             {subtitle}
           </Typography>
         ) : null}

@@ -20,7 +20,7 @@ export function FieldLabel({ label, isRequired = false }: FieldLabelProps) {
       {label}
       {isRequired && (
         <Typography variant="detail" weight="bold" color="danger">
-          {' *'}
+          {'\u00a0*'}
         </Typography>
       )}
     </Typography>

@@ -12,7 +12,7 @@ import type { Tone } from '@/theme/colors';
 // A figure that would leave the title less width than this wraps below it.
 const MIN_TEXT_WIDTH = 148;
 // The same for the caption and the status or time beside it.
-const MIN_CAPTION_WIDTH = 128;
+const MIN_CAPTION_WIDTH = 116;
 
 /** What a request is and how much it asks for. */
 export interface RequestHeadline {
@@ -63,13 +63,9 @@ function Headline({ icon, title, reference, subtitle, figure, isSelected }: Requ
   const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center gap-3">
-      {isSelected === undefined ? (
-        icon
-      ) : (
-        <View className="h-10 w-10 items-center justify-center">
-          <CheckIndicator isChecked={isSelected} shape="circle" />
-        </View>
-      )}
+      <View className="h-10 w-10 items-center justify-center self-start">
+        {isSelected === undefined ? icon : <CheckIndicator isChecked={isSelected} shape="circle" />}
+      </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">

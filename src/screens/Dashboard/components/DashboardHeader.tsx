@@ -26,7 +26,12 @@ export function DashboardHeader() {
     <View className="flex-row items-center gap-3 px-gutter py-2.5">
       <Avatar name={name} size="large" />
       <View className="flex-1">
-        <Typography variant="detail" color="textMuted" numberOfLines={1}>
+        <Typography
+          variant="detail"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {t(`dashboard.${getPartOfDay()}`)}
         </Typography>
         <Typography role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>

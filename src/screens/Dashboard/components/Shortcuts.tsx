@@ -33,7 +33,7 @@ export function Shortcuts() {
             key={routeName}
             aria-label={t(labelKey)}
             onPress={() => navigation.navigate(routeName)}
-            className={`items-center gap-1.5 ${hasTwoRows ? 'w-1/2' : 'w-1/4'}`}
+            className={`items-center gap-1.5 px-0.5 ${hasTwoRows ? 'w-1/2' : 'w-1/4'}`}
           >
             <IconTile icon={icon} tone={tone} size="large" />
             <Typography variant="caption" className="text-center">

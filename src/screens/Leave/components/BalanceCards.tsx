@@ -54,7 +54,12 @@ function BalanceFallback({ query }: { query: ReturnType<typeof useLeaveOverview>
   }
   return (
     <SkeletonGroup>
-      <Skeleton className="h-[136px] rounded-card" />
+      <Card className="gap-3">
+        <Skeleton className="h-3.5 w-2/5 rounded-full" />
+        <Skeleton className="h-10 w-1/4 rounded-tile" />
+        <Skeleton className="h-2 rounded-full" />
+        <Skeleton className="h-3 w-1/2 rounded-full" />
+      </Card>
     </SkeletonGroup>
   );
 }

@@ -49,22 +49,26 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <Card
       aria-label={labelParts.join(', ')}
       onPress={onPress}
-      className="flex-row items-center gap-3"
+      className="flex-row items-start gap-3"
     >
-      <IconTile {...ICONS[getNotificationVariant(notification)]} />
+      <View>
+        <IconTile {...ICONS[getNotificationVariant(notification)]} />
+        {!isRead && (
+          <View className="absolute -right-1 -top-1 h-3.5 w-3.5 rounded-full border-2 border-card bg-primary" />
+        )}
+      </View>
       <View className="flex-1 gap-0.5">
-        <Typography variant="label" weight={isRead ? 'semibold' : 'extrabold'}>
-          {title}
-        </Typography>
+        <View className="flex-row items-baseline gap-2">
+          <Typography variant="label" weight={isRead ? 'semibold' : 'extrabold'} className="flex-1">
+            {title}
+          </Typography>
+          <Typography variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {time}
+          </Typography>
+        </View>
         <Typography variant="detail" color={isRead ? 'textMuted' : 'text'}>
           {body}
         </Typography>
-      </View>
-      <View className="items-end gap-2 self-start pt-0.5">
-        <Typography variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {time}
-        </Typography>
-        {!isRead && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
       </View>
     </Card>
   );
