@@ -11,7 +11,9 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, trailing, className = '' }: SectionHeadingProps) {
   return (
-    <View className={`flex-row items-center justify-between gap-3 ${className}`}>
+    <View
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1 ${className}`}
+    >
       <Typography role="heading" variant="subtitle" className="shrink">
         {title}
       </Typography>

@@ -28,11 +28,11 @@ function renderToast({ text1, isVisible, props }: ToastConfigParams<{ kind: Toas
   return (
     <View
       aria-hidden={!isVisible}
-      className="mx-16 flex-row items-center gap-2 rounded-card bg-selected px-4 py-3"
+      className="mx-16 flex-row items-center gap-2 rounded-card bg-selected px-3.5 py-3"
       style={{ boxShadow: tokens.shadows.floating }}
     >
       <Icon name={TOAST_ICONS[props.kind]} color="onSelected" />
-      <Typography variant="label" color="onSelected" className="shrink">
+      <Typography variant="detail" weight="bold" color="onSelected" className="shrink">
         {text1}
       </Typography>
     </View>

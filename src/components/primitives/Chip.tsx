@@ -34,8 +34,9 @@ export function Chip({
       onPress={onPress}
       className="max-w-full justify-center py-[3px]"
     >
+      {/* A pill up to the largest text size. A larger radius would clip a label that wraps. */}
       <View
-        className={`flex-row items-center justify-center gap-1 rounded-full px-3.5 py-2.5 ${isSelected ? 'bg-selected' : unselectedClass}`}
+        className={`flex-row items-center justify-center gap-1 rounded-[28px] px-3.5 py-2.5 ${isSelected ? 'bg-selected' : unselectedClass}`}
       >
         <Typography variant="detail" weight="bold" color={color} className="shrink">
           {label}

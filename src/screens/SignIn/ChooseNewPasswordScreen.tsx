@@ -1,21 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FormLayout } from '@/components/layouts/FormLayout';
 import { Button } from '@/components/primitives/Button';
 import { IconTile } from '@/components/primitives/IconTile';
 import { ChangePasswordForm } from '@/screens/shared/ChangePasswordForm';
 import { SignOutSheet } from '@/screens/shared/SignOutSheet';
 
 import { AuthHeading } from './components/AuthHeading';
+import { HeaderlessLayout } from './components/HeaderlessLayout';
 
 /** The only screen of a user who signed in with a temporary password. */
 export function ChooseNewPasswordScreen() {
   const { t } = useTranslation('account');
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
-    <FormLayout header={<View className="h-[60px]" />}>
+    <HeaderlessLayout>
       <AuthHeading
         emblem={<IconTile icon="shield-checkmark-outline" tone="accent" size="large" />}
         title={t('changePassword.requiredTitle')}
@@ -24,6 +23,6 @@ export function ChooseNewPasswordScreen() {
       <ChangePasswordForm currentPasswordLabel={t('changePassword.temporary')} />
       <Button variant="link" label={t('signOut.action')} onPress={() => setIsSigningOut(true)} />
       <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
-    </FormLayout>
+    </HeaderlessLayout>
   );
 }

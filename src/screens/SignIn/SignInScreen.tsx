@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/composites/Banner';
-import { FormLayout } from '@/components/layouts/FormLayout';
 import { AppLogo } from '@/components/primitives/AppLogo';
 import { Typography } from '@/components/primitives/Typography';
 import { useSessionStore } from '@/stores/session';
 
 import { AuthHeading } from './components/AuthHeading';
+import { HeaderlessLayout } from './components/HeaderlessLayout';
 import { SignInForm } from './components/SignInForm';
 
 export function SignInScreen() {
   const { t } = useTranslation(['account', 'errors']);
   const endReason = useSessionStore((state) => state.endReason);
   return (
-    <FormLayout header={<View className="h-[60px]" />}>
+    <HeaderlessLayout>
       <AuthHeading
         emblem={<AppLogo />}
         title={t('signIn.title')}
@@ -27,6 +26,6 @@ export function SignInScreen() {
       <Typography variant="caption" color="textMuted" className="mt-auto pt-4 text-center">
         {t('signIn.tagline')}
       </Typography>
-    </FormLayout>
+    </HeaderlessLayout>
   );
 }
