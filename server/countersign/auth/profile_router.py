@@ -58,17 +58,18 @@ async def list_colleagues(
 ) -> Page[Colleague]:
     """The organization's other active users, by name. searchText matches the name or the email."""
     statement = (
-        select(User.id, User.name, User.email)
+        select(User.id, User.name, User.email, User.search_name)
         .where(User.organization_id == user.organization_id, User.is_active, User.id != user.id)
-        .order_by(User.name, User.id)
+        .order_by(User.search_name, User.id)
         .limit(page.row_limit)
     )
     if search_text:
         await use_custom_plans(session)
         statement = statement.where(matches_name_or_email(search_text))
     if page.cursor:
-        statement = statement.where(tuple_(User.name, User.id) > decode_cursor(page.cursor, TEXT_CURSOR))
+        cursor = decode_cursor(page.cursor, TEXT_CURSOR)
+        statement = statement.where(tuple_(User.search_name, User.id) > cursor)
     rows = (await session.execute(statement)).all()
     return build_page(
-        rows, page, build_item=Colleague.model_validate, get_sort_key=lambda row: (row.name, row.id)
+        rows, page, build_item=Colleague.model_validate, get_sort_key=lambda row: (row.search_name, row.id)
     )

@@ -37,7 +37,7 @@ SELECT_ABSENCES = (
         IS_ACTIVE_IN_RANGE,
         or_(LeaveRequest.status == LeaveStatus.APPROVED, CAN_VIEW_REQUEST),
     )
-    .order_by(LeaveRequest.start_date, User.name, LeaveRequest.id)
+    .order_by(LeaveRequest.start_date, User.search_name, LeaveRequest.id)
 )
 
 

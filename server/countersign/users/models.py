@@ -41,7 +41,8 @@ class User(Base):
     __tablename__ = "users"
     __table_args__ = (
         CheckConstraint("manager_id <> id", name="manager_is_another_user"),
-        Index(None, "organization_id", "name", "id"),
+        # Lists sort by search_name: under the C collation, name would put "Đặng" after "Zoe".
+        Index(None, "organization_id", "search_name", "id"),
         create_search_index("ix_users_name_search", column_name="search_name"),
         create_search_index("ix_users_email_search", column_name="search_email"),
     )

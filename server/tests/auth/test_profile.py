@@ -58,6 +58,13 @@ async def test_colleagues_are_the_other_active_users_of_the_organization(
     assert get_names(await list_colleagues(client, employee)) == ["Test Manager"]
 
 
+async def test_colleagues_are_sorted_without_case_and_accents(client, session, organization, manager):
+    for name in ("Zoe Hart", "Đặng Thu Hà", "ana silva"):
+        await create_user(session, organization, name=name)
+
+    assert get_names(await list_colleagues(client, manager)) == ["ana silva", "Đặng Thu Hà", "Zoe Hart"]
+
+
 async def test_colleague_search_ignores_case_and_accents(client, session, organization, employee):
     await create_user(session, organization, name="Đặng Thu Hà")
 

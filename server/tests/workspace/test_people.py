@@ -141,6 +141,15 @@ async def test_suggestions_leave_out_deactivated_people(browser, session, organi
     assert response.json() == [f"An Vu <{active_user.email}>"]
 
 
+async def test_people_are_sorted_without_accents(browser, session, organization):
+    for name in ("Zoe Hart", "Đặng Thu Hà"):
+        await create_user(session, organization, name=name)
+
+    text = get_text(await browser.get("/people"))
+
+    assert text.index("Đặng Thu Hà") < text.index("Zoe Hart")
+
+
 async def test_next_page_continues_after_the_first(browser, session, organization):
     for index in range(51):
         await create_user(session, organization, name=f"Person {index:02}", is_signed_in=False)

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import InstanceOf
 from sqlalchemy import ColumnElement, case, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, undefer
 
 from countersign.administration.errors import RefusalError
 from countersign.administration.models import Invitation
@@ -70,9 +70,9 @@ async def load_people(
     rows = await session.execute(
         select(User, build_status_expression())
         .outerjoin(Invitation, Invitation.user_id == User.id)
-        .options(joinedload(User.manager))
+        .options(joinedload(User.manager), undefer(User.search_name))
         .where(User.organization_id == administrator.organization_id, *conditions)
-        .order_by(User.name, User.id)
+        .order_by(User.search_name, User.id)
         .limit(limit)
     )
     return [Person(user, AccountStatus(status)) for user, status in rows]
@@ -91,13 +91,13 @@ async def list_people(
         await use_custom_plans(session)
         conditions.append(matches_name_or_email(search_text))
     if parameters.cursor:
-        conditions.append(tuple_(User.name, User.id) > decode_cursor(parameters.cursor, TEXT_CURSOR))
+        conditions.append(tuple_(User.search_name, User.id) > decode_cursor(parameters.cursor, TEXT_CURSOR))
     people = await load_people(session, administrator, *conditions, limit=parameters.row_limit)
     return build_page(
         people,
         parameters,
         build_item=lambda person: person,
-        get_sort_key=lambda person: (person.user.name, person.user.id),
+        get_sort_key=lambda person: (person.user.search_name, person.user.id),
     )
 
 

@@ -64,7 +64,7 @@ async def read_people(session: AsyncSession, administrator: User) -> Rows:
         select(User.name, User.email, manager.email, User.role, User.language, User.is_active)
         .outerjoin(manager, manager.id == User.manager_id)
         .where(User.organization_id == administrator.organization_id)
-        .order_by(User.name, User.id),
+        .order_by(User.search_name, User.id),
     )
     async for name, email, manager_email, role, language, is_active in rows:
         is_administrator = format_boolean(role is Role.ADMIN)
