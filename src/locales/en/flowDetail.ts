@@ -49,14 +49,14 @@ export const flowDetail = {
       label: 'Approve',
       title: 'Approve this request?',
       placeholder: 'Add a note',
-      done: 'You approved {{name}}’s request',
+      done: 'Approved: {{subject}}',
     },
     decline: {
       label: 'Decline',
       title: 'Decline this request?',
       placeholder: 'What should {{name}} know?',
       commentRequired: 'Add a comment to decline.',
-      done: 'You declined {{name}}’s request',
+      done: 'Declined: {{subject}}',
     },
   },
   cancel: {

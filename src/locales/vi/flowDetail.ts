@@ -51,14 +51,14 @@ export const flowDetail: typeof english = {
       label: 'Duyệt',
       title: 'Duyệt yêu cầu này?',
       placeholder: 'Thêm ghi chú',
-      done: 'Đã duyệt yêu cầu của {{name}}',
+      done: 'Đã duyệt: {{subject}}',
     },
     decline: {
       label: 'Từ chối',
       title: 'Từ chối yêu cầu này?',
       placeholder: '{{name}} cần biết điều gì?',
       commentRequired: 'Hãy nhập ý kiến để từ chối.',
-      done: 'Đã từ chối yêu cầu của {{name}}',
+      done: 'Đã từ chối: {{subject}}',
     },
   },
   cancel: {

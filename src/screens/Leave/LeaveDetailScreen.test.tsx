@@ -102,6 +102,14 @@ it('shows a withdrawal whose time is unknown', async () => {
   expect(await screen.findByText('Asked to withdraw')).toBeOnTheScreen();
 });
 
+it('names the withdrawal in the confirmation of its approval', async () => {
+  await renderDetail({ ...PENDING_WITHDRAWAL, canDecide: true });
+
+  await approveInSheet();
+
+  expect(await screen.findByText(/^Approved: Withdrawal request · /)).toBeOnTheScreen();
+});
+
 it.each([
   ['the request', {}, 'act'],
   ['a pending withdrawal', PENDING_WITHDRAWAL, 'withdrawal/act'],

@@ -38,11 +38,13 @@ export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>) {
   }
 
   const isActive = request.status === 'pending' || request.status === 'approved';
+  const title = t(request.isWithdrawalPending && request.canDecide ? 'withdrawalTitle' : 'title');
   const requesterAction = getRequesterAction(request);
   const footer = request.canDecide ? (
     <DecisionFooter
       key={`${request.id} ${request.status}`}
       requesterName={request.requester.name}
+      subject={`${title} · ${request.requester.name}`}
       onDecide={(action, comment) =>
         decideLeaveRequest(request, { action, comment }).then(storeRequest)
       }
@@ -56,7 +58,7 @@ export function LeaveDetailScreen({ route }: StackScreenProps<'LeaveDetail'>) {
   );
   return (
     <DetailLayout
-      title={t(request.isWithdrawalPending && request.canDecide ? 'withdrawalTitle' : 'title')}
+      title={title}
       query={{ ...query, refetch: () => Promise.all([query.refetch(), calendarQuery.refetch()]) }}
       footer={footer}
     >

@@ -13,6 +13,8 @@ export type Decision = 'approve' | 'decline';
 
 interface DecisionFooterProps {
   requesterName: string;
+  /** Names the request in the confirmation, which can appear above the next request. */
+  subject: string;
   /** Sends the decision. `comment` is null if the user left it blank. */
   onDecide: (action: Decision, comment: string | null) => Promise<unknown>;
   /** Refetches the request after a failure. */
@@ -31,7 +33,7 @@ function DecisionSheet({ decision, isOpen, onClose, ...props }: DecisionSheetPro
   const name = props.requesterName;
   const action = useRequestAction({
     sendRequest: (comment: string) => props.onDecide(decision, comment || null),
-    successMessage: t(`${decision}.done`, { name }),
+    successMessage: t(`${decision}.done`, { subject: props.subject }),
     onClose,
     onReload: props.onReload,
     onSuccess: props.onDecided,

@@ -59,6 +59,7 @@ export function MainAction({ flow, onDecided }: { flow: FlowDetail; onDecided?: 
       <DecisionFooter
         key={step.stepId}
         requesterName={flow.initiator.name}
+        subject={`${flow.formName} #${flow.number}`}
         onDecide={(action, comment) => decideStep(step, { action, comment }).then(storeFlow)}
         onReload={() => reloadFlow(flow.id)}
         onDecided={onDecided}
