@@ -37,8 +37,11 @@ async function saveScreenshot(page: Page, variant: string, name: string, anchor?
 }
 
 async function saveLargeTextScreenshot(page: Page, name: string, anchor?: Locator) {
-  await reportFontScale(page, LARGE_FONT_SCALE);
-  await waitForRender(page);
+  // React alternates between two fibers, and scaleText can read either, so both need the new props.
+  for (let renderCount = 0; renderCount < 2; renderCount += 1) {
+    await reportFontScale(page, LARGE_FONT_SCALE);
+    await waitForRender(page);
+  }
   const restoreText = await scaleText(page, LARGE_FONT_SCALE);
   await saveScreenshot(page, 'large-text', name, anchor);
   await restoreText();
