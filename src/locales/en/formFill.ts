@@ -1,4 +1,5 @@
 export const formFill = {
+  title: 'Form',
   saveDraft: 'Save draft',
   submit: 'Submit',
   submitted: 'Submitted',

@@ -1,6 +1,7 @@
 import type { formFill as english } from '../en/formFill';
 
 export const formFill: typeof english = {
+  title: 'Biểu mẫu',
   saveDraft: 'Lưu nháp',
   submit: 'Gửi',
   submitted: 'Đã gửi',

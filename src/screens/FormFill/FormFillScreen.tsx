@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FormLayout } from '@/components/layouts/FormLayout';
 import { useOpenedDraft } from '@/hooks/drafts';
@@ -18,6 +19,7 @@ export function FormFillScreen({ route }: StackScreenProps<'FormFill'>) {
 }
 
 function DraftLoader({ formId, flowId }: StackScreenProps<'FormFill'>['route']['params']) {
+  const { t } = useTranslation('formFill');
   const navigation = useNavigation<StackScreenProps<'FormFill'>['navigation']>();
   const [draftId] = useState(() => flowId ?? randomUUID());
   const formQuery = useFormDefinition(formId);
@@ -46,7 +48,7 @@ function DraftLoader({ formId, flowId }: StackScreenProps<'FormFill'>['route']['
   const pendingQuery = draftQuery.isError ? draftQuery : formQuery;
   return (
     <FormLayout
-      title={form?.name}
+      title={form?.name ?? t('title')}
       query={{ ...pendingQuery, data: undefined }}
       isUnavailable={opened?.status === 'deleted' || isNotFoundError(formQuery.error)}
       skeleton={<FormSkeleton />}

@@ -59,7 +59,7 @@ export function CheckboxField({ field }: { field: FieldOfType<'checkbox'> }) {
           {field.label}
           {field.required && (
             <Typography weight="bold" color="danger">
-              {' *'}
+              {'\u00a0*'}
             </Typography>
           )}
         </Typography>

@@ -48,7 +48,7 @@ function Period({ request: { start, end, days } }: { request: LeaveRequestDetail
   const style =
     start.startsWith(currentYear) && end.startsWith(currentYear) ? 'weekdayDayMonth' : 'date';
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
       <Fact label={t(start === end ? 'date' : 'from')} value={formatDate(start, style)} />
       {start !== end && !isCompact && <Icon name="arrow-forward" size={18} />}
       {start !== end && <Fact label={t('to')} value={formatDate(end, style)} />}
