@@ -103,7 +103,8 @@ it('shows a withdrawal whose time is unknown', async () => {
 });
 
 it('names the withdrawal in the confirmation of its approval', async () => {
-  await renderDetail({ ...PENDING_WITHDRAWAL, canDecide: true });
+  const routes = { [`POST ${PATH}/.+`]: createLeaveDetail({ status: 'withdrawn' }) };
+  await renderDetail({ ...PENDING_WITHDRAWAL, canDecide: true }, { routes });
 
   await approveInSheet();
 
